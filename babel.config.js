@@ -1,0 +1,8 @@
+module.exports = function getBabelConfig(api) {
+  api.cache(true);
+
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: [['inline-import', { extensions: ['.sql'] }]]
+  };
+};

@@ -1,0 +1,31 @@
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+export interface ImageEncodingOptions {
+  format: 'jpeg' | 'png';
+  /** From 0 to 1; ignored for PNG. */
+  quality?: number;
+  /** Applied before `rotationDegrees`. */
+  size?: ImageSize;
+  /** Clockwise. */
+  rotationDegrees?: 90 | 180 | 270;
+}
+
+export interface EncodedImage extends ImageSize {
+  /** A new file in the cache that the caller moves or deletes. Full storage may truncate it. */
+  uri: string;
+}
+
+/** An upright bitmap in native memory, without pixel access. The caller must release it. */
+export interface DecodedImage extends ImageSize {
+  /** Writes the pixels and no metadata. */
+  encodeToFile(options: ImageEncodingOptions): Promise<EncodedImage>;
+  release(): void;
+}
+
+export interface ImageService {
+  /** Applies the EXIF orientation. Rejects when `uri` is not a readable image. */
+  decodeImage(uri: string): Promise<DecodedImage>;
+}
