@@ -1,0 +1,31 @@
+import type { ImageSize } from '@/platform/services/images';
+
+export interface RgbaImage extends ImageSize {
+  /** Four bytes per pixel, in row-major order without padding. */
+  rgba: Uint8Array;
+}
+
+export interface LumaImage extends ImageSize {
+  /** One byte per pixel, in row-major order without padding. */
+  luma: Uint8Array;
+}
+
+export interface LumaFrame extends LumaImage {
+  timeMs: number;
+}
+
+/** Converts to grayscale with the BT.601 weights, scaled to integers that sum to 256. */
+export function convertToLuma({ width, height, rgba }: RgbaImage): LumaImage {
+  const pixelCount = width * height;
+  // Element access dominates on Hermes, so each pixel is read as one little-endian word.
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, pixelCount);
+  const luma = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) {
+    const pixel = pixels[index];
+    const red = pixel & 0xff;
+    const green = (pixel >> 8) & 0xff;
+    const blue = (pixel >> 16) & 0xff;
+    luma[index] = (77 * red + 150 * green + 29 * blue) >> 8;
+  }
+  return { width, height, luma };
+}
