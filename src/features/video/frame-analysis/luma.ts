@@ -5,13 +5,13 @@ export interface RgbaImage extends ImageSize {
   rgba: Uint8Array;
 }
 
+export interface RgbaFrame extends RgbaImage {
+  timeMs: number;
+}
+
 export interface LumaImage extends ImageSize {
   /** One byte per pixel, in row-major order without padding. */
   luma: Uint8Array;
-}
-
-export interface LumaFrame extends LumaImage {
-  timeMs: number;
 }
 
 /** Converts to grayscale with the BT.601 weights, scaled to integers that sum to 256. */

@@ -1,12 +1,8 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
-import {
-  convertToLuma,
-  type LumaFrame,
-  type RgbaImage
-} from '@/features/video/frame-analysis/luma';
+import type { RgbaFrame, RgbaImage } from '@/features/video/frame-analysis/luma';
 import type { FileService } from '@/platform/services/files';
-import type { DecodedImage, ImageSize } from '@/platform/services/images';
+import type { ImageSize } from '@/platform/services/images';
 import type { VideoFrame } from '@/platform/services/video';
 
 function decodePng(bytes: Uint8Array, { width, height }: ImageSize): RgbaImage {
@@ -27,17 +23,15 @@ function decodePng(bytes: Uint8Array, { width, height }: ImageSize): RgbaImage {
   }
 }
 
-/** A decoded image has no pixel access, so its pixels pass through a temporary PNG file. */
-async function readRgbaPixels(files: FileService, image: DecodedImage): Promise<RgbaImage> {
-  const png = await image.encodeToFile({ format: 'png' });
+/**
+ * Reads the pixels of `frame` through a temporary PNG file, because a native bitmap has no pixel
+ * access. The caller still has to release `frame`.
+ */
+export async function readRgbaFrame(files: FileService, frame: VideoFrame): Promise<RgbaFrame> {
+  const png = await frame.encodeToFile({ format: 'png' });
   try {
-    return decodePng(await files.readBytes(png.uri), png);
+    return { ...decodePng(await files.readBytes(png.uri), png), timeMs: frame.requestedTimeMs };
   } finally {
     await files.deleteFile(png.uri);
   }
-}
-
-/** Reads the grayscale pixels of `frame`, which the caller still has to release. */
-export async function readLumaFrame(files: FileService, frame: VideoFrame): Promise<LumaFrame> {
-  return { ...convertToLuma(await readRgbaPixels(files, frame)), timeMs: frame.requestedTimeMs };
 }
