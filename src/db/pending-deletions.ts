@@ -1,0 +1,40 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import { pendingFileDeletions, type DeletionReason } from '@/db/schema/file-tables';
+import type { Transaction } from '@/db/transaction';
+import type { Database } from '@/platform/services/database';
+
+// `json_each` takes any number of paths in one parameter; SQLite limits a statement to 32,766.
+
+export function insertPendingPaths(
+  transaction: Transaction,
+  paths: string[],
+  reason: DeletionReason
+): void {
+  transaction
+    .insert(pendingFileDeletions)
+    .select(sql`select value, ${reason} from json_each(${JSON.stringify(paths)})`)
+    .run();
+}
+
+/** Call in the transaction that deletes the rows which refer to `paths`. */
+export function markFilesObsolete(transaction: Transaction, paths: string[]): void {
+  insertPendingPaths(transaction, paths, 'obsolete');
+}
+
+export function clearPendingPaths(transaction: Transaction, paths: string[]): void {
+  const pathValues = sql`(select value from json_each(${JSON.stringify(paths)}))`;
+  transaction
+    .delete(pendingFileDeletions)
+    .where(inArray(pendingFileDeletions.path, pathValues))
+    .run();
+}
+
+export function getPendingPaths(database: Database, reason?: DeletionReason): string[] {
+  return database
+    .select({ path: pendingFileDeletions.path })
+    .from(pendingFileDeletions)
+    .where(reason && eq(pendingFileDeletions.reason, reason))
+    .all()
+    .map(row => row.path);
+}

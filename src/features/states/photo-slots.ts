@@ -1,0 +1,28 @@
+import { PHOTO_SLOTS, type PhotoSlot } from '@/db/schema/enums';
+import type { CapturedState } from '@/db/schema/state-tables';
+
+/** The slots that may be empty. */
+export type OptionalSlot = Exclude<PhotoSlot, 'primary'>;
+
+const DETAIL_SLOTS = ['detail1', 'detail2'] as const;
+
+export const SLOT_LABELS: Record<PhotoSlot, string> = {
+  primary: 'Primary',
+  detail1: 'Detail 1',
+  detail2: 'Detail 2',
+  tray: 'Tray'
+};
+
+export const DETAIL_LIMIT_MESSAGE = 'Up to two detail photos';
+
+export function getSlotColumn(slot: PhotoSlot): `${PhotoSlot}PhotoId` {
+  return `${slot}PhotoId`;
+}
+
+export function listPhotoIds(state: CapturedState): string[] {
+  return PHOTO_SLOTS.flatMap(slot => state[getSlotColumn(slot)] ?? []);
+}
+
+export function findEmptyDetailSlot(state: CapturedState): OptionalSlot | undefined {
+  return DETAIL_SLOTS.find(slot => state[getSlotColumn(slot)] === null);
+}

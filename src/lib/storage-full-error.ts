@@ -1,0 +1,3 @@
+export class StorageFullError extends Error {
+  override readonly name = 'StorageFullError';
+}
