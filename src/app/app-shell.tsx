@@ -1,0 +1,31 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { RenderFailureScreen } from '@/app/failure-screens';
+import { RootNavigator } from '@/app/root-navigator';
+import { useStartupTasks } from '@/app/use-startup-tasks';
+import { ModalHost } from '@/components/ui/modal-host';
+import { useFocusedColorScheme } from '@/navigation/dark-screen';
+import { getNavigationTheme } from '@/navigation/navigation-theme';
+import { useScopedColorScheme } from '@/theme/color-scheme';
+
+export function AppShell(): ReactElement {
+  const systemColorScheme = useScopedColorScheme();
+  const focusedColorScheme = useFocusedColorScheme();
+  useStartupTasks();
+
+  return (
+    <>
+      <StatusBar style={focusedColorScheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary FallbackComponent={RenderFailureScreen}>
+        <NavigationContainer theme={getNavigationTheme(systemColorScheme)}>
+          <ModalHost>
+            <RootNavigator />
+          </ModalHost>
+        </NavigationContainer>
+      </ErrorBoundary>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import * as AlertDialog from '@rn-primitives/alert-dialog';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { useAnnouncement } from '@/components/ui/announcement';
+import { Button } from '@/components/ui/button';
+import { clearDialog, useDialogStore, type DialogRequest } from '@/components/ui/dialog';
+import { useModalRegistration } from '@/components/ui/modal-stack';
+import { Scrim } from '@/components/ui/scrim';
+import { Text } from '@/components/ui/text';
+
+export function DialogHost(): ReactElement | null {
+  const request = useDialogStore(state => state.request);
+  // The store outlives the component tree, so a remounted app starts without a stale dialog.
+  useLayoutEffect(() => clearDialog(), []);
+
+  return request && <Dialog {...request} />;
+}
+
+function Dialog({
+  title,
+  message,
+  buttons,
+  cancelLabel = 'Cancel',
+  onCancel
+}: DialogRequest): ReactElement {
+  useModalRegistration();
+  useAnnouncement(`${title} ${message}`);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  // `AlertDialog.Content` keeps its first `onOpenChange`, so this reads the current request.
+  function cancelCurrentRequest(): void {
+    useDialogStore.getState().request?.onCancel();
+  }
+
+  return (
+    <AlertDialog.Root
+      open
+      onOpenChange={cancelCurrentRequest}
+      className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center px-6 py-16"
+    >
+      <Scrim />
+      <AlertDialog.Content className="max-w-dialog border-border bg-card max-h-full w-full rounded-xl border">
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
+          <AlertDialog.Title asChild>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          </AlertDialog.Title>
+          <AlertDialog.Description asChild>
+            <Text tone="muted">{message}</Text>
+          </AlertDialog.Description>
+          <View className="mt-3 gap-2">
+            {buttons.map(button => (
+              <Button key={button.label} size="small" variant="tonal" {...button} />
+            ))}
+            <Button label={cancelLabel} size="small" variant="secondary" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </AlertDialog.Content>
+    </AlertDialog.Root>
+  );
+}

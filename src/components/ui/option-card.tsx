@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { mergeClassNames } from '@/theme/merge-class-names';
+
+interface OptionCardProps extends Omit<TouchableProps, 'children'> {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  isSelected: boolean;
+  /** `row` fills the width; `column` shares a row with other options. */
+  layout?: 'row' | 'column';
+}
+
+/** A radio button with an icon and a description. */
+export function OptionCard({
+  icon,
+  title,
+  description,
+  isSelected,
+  layout = 'row',
+  className,
+  ...props
+}: OptionCardProps): ReactElement {
+  const isRow = layout === 'row';
+  const tone = isSelected ? 'accent' : 'default';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={title}
+      aria-checked={isSelected}
+      accessibilityHint={description}
+      className={mergeClassNames(
+        'rounded-lg border p-3',
+        isRow ? 'flex-row items-center gap-3' : 'flex-1 gap-1.5',
+        isSelected ? 'border-accent bg-accent-surface' : 'border-border bg-card',
+        className
+      )}
+      {...props}
+    >
+      {isRow ? (
+        <View
+          className={mergeClassNames(
+            'h-12 w-12 items-center justify-center rounded-md',
+            isSelected ? 'bg-card' : 'bg-accent-surface'
+          )}
+        >
+          <Icon icon={icon} tone="accent" size={24} />
+        </View>
+      ) : (
+        <Icon icon={icon} tone={tone} size={24} />
+      )}
+      <View className={mergeClassNames('gap-0.5', isRow && 'flex-1')}>
+        <Text variant="bodyStrong" tone={tone}>
+          {title}
+        </Text>
+        <Text variant="small" tone="muted">
+          {description}
+        </Text>
+      </View>
+      <View className={isRow ? 'w-5.5' : 'absolute top-3 right-3'}>
+        {isSelected && <Icon icon={CircleCheck} tone="accent" size={22} />}
+      </View>
+    </Touchable>
+  );
+}

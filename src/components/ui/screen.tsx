@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { mergeClassNames } from '@/theme/merge-class-names';
+
+const COLUMN_CLASS_NAME = 'w-full max-w-content self-center';
+// Leaves room below the focused field for its error or suggestions.
+const FOCUSED_FIELD_MARGIN_PX = 72;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The main actions, fixed at the bottom and kept above the keyboard. */
+  footer?: ReactNode;
+  /** Applied to the content column. */
+  className?: string;
+}
+
+interface FixedScreenProps extends ScreenProps {
+  /** Removes the column's maximum width on a tablet, for a photo or a viewfinder. */
+  isFullWidth?: boolean;
+  /** Pass false when no native header keeps the content below the status bar. */
+  hasHeader?: boolean;
+  onFooterLayout?: (event: LayoutChangeEvent) => void;
+}
+
+/** A screen without gutters or scrolling of its own, for a list, a photo or a camera. */
+export function Screen({
+  children,
+  footer,
+  className,
+  isFullWidth = false,
+  hasHeader = true,
+  onFooterLayout
+}: FixedScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      className="bg-background flex-1"
+      style={{
+        paddingTop: hasHeader ? 0 : insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right
+      }}
+    >
+      <View className={mergeClassNames('flex-1', !isFullWidth && COLUMN_CLASS_NAME, className)}>
+        {children}
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className={mergeClassNames(COLUMN_CLASS_NAME, 'bg-background gap-3 px-4 py-3')}
+            onLayout={onFooterLayout}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** A screen with gutters whose content scrolls and keeps the focused field above the keyboard. */
+export function ScrollScreen({ children, footer, className }: ScreenProps): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Screen
+      isFullWidth
+      footer={footer}
+      onFooterLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN_PX}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View className={mergeClassNames(COLUMN_CLASS_NAME, 'grow px-4 pb-4', className)}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ scrollContent: { flexGrow: 1 } });

@@ -1,0 +1,39 @@
+import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { Portal, PortalHost } from '@rn-primitives/portal';
+import { createContext, use, useId, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Identifies the enclosing `Sheet`; null outside any sheet. */
+export const SheetIdContext = createContext<string | null>(null);
+
+function useFooterHostName(): string {
+  return `sheet-footer-${use(SheetIdContext)}`;
+}
+
+/** Fixes its children at the bottom of the enclosing `Sheet`, above the keyboard. */
+export function SheetFooter({ children }: { children: ReactNode }): ReactElement {
+  const portalName = useId();
+  const hostName = useFooterHostName();
+
+  return (
+    <Portal name={portalName} hostName={hostName}>
+      <View key={portalName} className="gap-3 px-4 pt-2 pb-3">
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+export function SheetFooterHost(props: BottomSheetFooterProps): ReactElement {
+  const hostName = useFooterHostName();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <BottomSheetFooter {...props}>
+      <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
+        <PortalHost name={hostName} />
+      </View>
+    </BottomSheetFooter>
+  );
+}

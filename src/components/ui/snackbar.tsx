@@ -1,0 +1,90 @@
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { announceMessage } from '@/components/ui/announcement';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { ColorSchemeScope } from '@/theme/color-scheme';
+import { DURATIONS_MS } from '@/theme/motion';
+import { FLOATING_SHADOW } from '@/theme/shadows';
+
+const TIMEOUT_MS = 4000;
+const TIMEOUT_WITH_ACTION_MS = 10_000;
+// Keeps a screen's main action uncovered.
+const BOTTOM_MARGIN_PX = 104;
+
+interface SnackbarRequest {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const useSnackbarStore = create<{ request: SnackbarRequest | null }>(() => ({ request: null }));
+
+/** Replaces the current snackbar, if any, and announces `message` to screen readers. */
+export function showSnackbar(message: string, action?: SnackbarRequest['action']): void {
+  useSnackbarStore.setState({ request: { message, action } });
+  announceMessage(message);
+}
+
+export function hideSnackbar(): void {
+  useSnackbarStore.setState({ request: null });
+}
+
+export function SnackbarHost(): ReactElement | null {
+  const request = useSnackbarStore(state => state.request);
+  // The store outlives the component tree, so a remounted app starts without a stale snackbar.
+  useLayoutEffect(() => hideSnackbar(), []);
+
+  return request && <Snackbar request={request} />;
+}
+
+function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
+  const { message, action } = request;
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const timer = setTimeout(hideSnackbar, request.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [request]);
+
+  function runAction(): void {
+    hideSnackbar();
+    action?.onPress();
+  }
+
+  return (
+    <ColorSchemeScope colorScheme="dark">
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        pointerEvents={action ? 'box-none' : 'none'}
+        style={[styles.container, { bottom: insets.bottom + BOTTOM_MARGIN_PX }]}
+      >
+        <Animated.View entering={FadeIn.duration(DURATIONS_MS.enter)}>
+          <View
+            className="border-border bg-muted min-h-12 flex-row items-center rounded-md border px-2"
+            style={FLOATING_SHADOW}
+          >
+            <Text className="flex-1 px-2 py-3">{message}</Text>
+            {action && (
+              <Button label={action.label} variant="text" size="small" onPress={runAction} />
+            )}
+          </View>
+        </Animated.View>
+      </KeyboardStickyView>
+    </ColorSchemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: 16
+  }
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/components/ui/announcement';
+import { Button } from '@/components/ui/button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import type { TaskProgress } from '@/lib/long-task';
+import { mergeClassNames } from '@/theme/merge-class-names';
+
+interface TaskProgressViewProps {
+  label: string;
+  /** Null until the task reports its first progress. */
+  progress: TaskProgress | null;
+  onCancel?: () => void;
+  className?: string;
+}
+
+export function TaskProgressView({
+  label,
+  progress,
+  onCancel,
+  className
+}: TaskProgressViewProps): ReactElement {
+  const percent = progress?.totalCount ? (progress.completedCount * 100) / progress.totalCount : 0;
+  useAnnouncement(label);
+
+  return (
+    <View className={mergeClassNames('w-full gap-3', className)}>
+      <View className="flex-row items-center gap-3">
+        <Spinner />
+        <Text variant="bodyStrong" className="flex-1">
+          {label}
+        </Text>
+        {progress && (
+          <Text variant="small" tone="muted" isTabular>
+            {Math.floor(percent)}%
+          </Text>
+        )}
+      </View>
+      <ProgressBar label={label} percent={percent} />
+      {onCancel && (
+        <Button label="Cancel" variant="secondary" className="mt-1" onPress={() => onCancel()} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { mergeClassNames } from '@/theme/merge-class-names';
+
+const getTextClassName = cva('', {
+  variants: {
+    variant: {
+      display: 'text-display font-bold',
+      title: 'text-title font-semibold',
+      heading: 'text-heading font-semibold',
+      large: 'text-large font-semibold',
+      body: 'text-body font-normal',
+      bodyStrong: 'text-body font-semibold',
+      small: 'text-small font-normal',
+      label: 'text-small font-semibold',
+      caption: 'text-caption font-medium',
+      overline: 'text-caption font-medium tracking-[0.6px] uppercase'
+    },
+    tone: {
+      default: 'text-foreground',
+      muted: 'text-muted-foreground',
+      accent: 'text-accent',
+      danger: 'text-danger',
+      success: 'text-success',
+      warning: 'text-warning',
+      white: 'text-white'
+    }
+  },
+  defaultVariants: { variant: 'body', tone: 'default' }
+});
+
+type TextVariants = VariantProps<typeof getTextClassName>;
+
+export type Tone = NonNullable<TextVariants['tone']>;
+
+interface TextProps extends NativeTextProps, TextVariants {
+  /** Gives every digit the same width, so that a timer does not shift as it counts. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant,
+  tone,
+  isTabular,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={mergeClassNames(getTextClassName({ variant, tone }), className)}
+      style={isTabular ? [styles.tabular, style] : style}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
