@@ -1,0 +1,47 @@
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  XML,
+  type ConfigPlugin
+} from 'expo/config-plugins';
+import path from 'node:path';
+
+const RESOURCE_NAME = 'data_extraction_rules';
+const STORAGE_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref'
+];
+
+const withRulesResource: ConfigPlugin = config =>
+  withDangerousMod(config, [
+    'android',
+    async modConfig => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      const exclude = STORAGE_DOMAINS.map(domain => ({ $: { domain, path: '.' } }));
+      await XML.writeXMLAsync({
+        path: path.join(platformProjectRoot, `app/src/main/res/xml/${RESOURCE_NAME}.xml`),
+        xml: {
+          'data-extraction-rules': { 'cloud-backup': { exclude }, 'device-transfer': { exclude } }
+        }
+      });
+      return modConfig;
+    }
+  ]);
+
+/** From Android 12, `allowBackup="false"` does not stop device-to-device transfer; these rules do. */
+const withAndroidBackupExclusion: ConfigPlugin = config =>
+  withAndroidManifest(withRulesResource(config), modConfig => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    return modConfig;
+  });
+
+export default withAndroidBackupExclusion;
