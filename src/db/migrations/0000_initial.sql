@@ -141,12 +141,21 @@ CREATE UNIQUE INDEX `states_detail2_photo_id_unique` ON `states` (`detail2_photo
 CREATE UNIQUE INDEX `states_tray_photo_id_unique` ON `states` (`tray_photo_id`);--> statement-breakpoint
 CREATE INDEX `states_source_video_id` ON `states` (`source_video_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `states_project_id_position` ON `states` (`project_id`,`position`);--> statement-breakpoint
+CREATE TABLE `marker_suggestions` (
+	`draft_id` text NOT NULL,
+	`time_ms` integer NOT NULL,
+	`intervals` text NOT NULL,
+	PRIMARY KEY(`draft_id`, `time_ms`),
+	FOREIGN KEY (`draft_id`) REFERENCES `review_drafts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `markers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`draft_id` text NOT NULL,
 	`segment_id` text NOT NULL,
 	`offset_ms` integer NOT NULL,
 	`uses_exact_frame` integer DEFAULT false NOT NULL,
+	`sharpest_delta_ms` integer,
 	FOREIGN KEY (`draft_id`) REFERENCES `review_drafts`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`segment_id`) REFERENCES `video_segments`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "markers_offset_ms" CHECK("markers"."offset_ms" >= 0)
@@ -165,6 +174,7 @@ CREATE TABLE `review_drafts` (
 );
 --> statement-breakpoint
 CREATE INDEX `review_drafts_video_source_id` ON `review_drafts` (`video_source_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `review_drafts_open_video_source_id` ON `review_drafts` (`video_source_id`) WHERE "review_drafts"."status" = 'open';--> statement-breakpoint
 CREATE TABLE `video_segments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`video_source_id` text NOT NULL,
@@ -173,6 +183,8 @@ CREATE TABLE `video_segments` (
 	`path` text NOT NULL,
 	`cache_path` text,
 	`duration_ms` integer NOT NULL,
+	`frame_rate` real,
+	`aspect_ratio` real DEFAULT 1 NOT NULL,
 	`bytes` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`video_source_id`) REFERENCES `video_sources`(`id`) ON UPDATE no action ON DELETE cascade,

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
+import {
+  check,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  unique,
+  uniqueIndex
+} from 'drizzle-orm/sqlite-core';
 
 import { isOneOf, TIMESTAMP_MODE } from '@/db/schema/columns';
 import { projects } from '@/db/schema/project-tables';
@@ -41,7 +51,12 @@ export const videoSegments = sqliteTable(
     path: text('path').notNull(),
     /** The camera's output, relative to the cache directory, until it is moved to `path`. */
     cachePath: text('cache_path'),
+    /** This and the following measurements are meaningful once the segment is playable. */
     durationMs: integer('duration_ms').notNull(),
+    /** Nominal frames per second, or null when the file does not state it. */
+    frameRate: real('frame_rate'),
+    /** The upright width divided by the upright height. */
+    aspectRatio: real('aspect_ratio').notNull().default(1),
     bytes: integer('bytes').notNull(),
     createdAt: integer('created_at', TIMESTAMP_MODE).notNull()
   },
@@ -64,6 +79,9 @@ export const reviewDrafts = sqliteTable(
   },
   table => [
     index('review_drafts_video_source_id').on(table.videoSourceId),
+    uniqueIndex('review_drafts_open_video_source_id')
+      .on(table.videoSourceId)
+      .where(sql`${table.status} = 'open'`),
     check('review_drafts_status', isOneOf(table.status, DRAFT_STATUSES))
   ]
 );
@@ -81,7 +99,9 @@ export const markers = sqliteTable(
     /** From the start of the segment. */
     offsetMs: integer('offset_ms').notNull(),
     /** True when the marker ignores the draft's `sharpen` flag. */
-    usesExactFrame: integer('uses_exact_frame', { mode: 'boolean' }).notNull().default(false)
+    usesExactFrame: integer('uses_exact_frame', { mode: 'boolean' }).notNull().default(false),
+    /** From the marker to its sharpest candidate frame; null until the marker is scored. */
+    sharpestDeltaMs: integer('sharpest_delta_ms')
   },
   table => [
     index('markers_draft_id').on(table.draftId),
@@ -89,3 +109,25 @@ export const markers = sqliteTable(
     check('markers_offset_ms', sql`${table.offsetMs} >= 0`)
   ]
 );
+
+/** A result of the marker scan that the user has neither accepted nor dismissed. */
+export const markerSuggestions = sqliteTable(
+  'marker_suggestions',
+  {
+    draftId: text('draft_id')
+      .notNull()
+      .references(() => reviewDrafts.id, { onDelete: 'cascade' }),
+    /** On the timeline, as are `intervals`. */
+    timeMs: integer('time_ms').notNull(),
+    /** Where the video shows the suggested state. */
+    intervals: text('intervals', { mode: 'json' })
+      .$type<{ startMs: number; endMs: number }[]>()
+      .notNull()
+  },
+  table => [primaryKey({ columns: [table.draftId, table.timeMs] })]
+);
+
+export type VideoSource = typeof videoSources.$inferSelect;
+export type VideoSegment = typeof videoSegments.$inferSelect;
+export type ReviewDraft = typeof reviewDrafts.$inferSelect;
+export type Marker = typeof markers.$inferSelect;
