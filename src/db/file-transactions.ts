@@ -65,7 +65,11 @@ export async function commitWithFiles<TWritten>(
   try {
     const written = await runWithFreeSpaceCheck(files, writeFiles, requiredBytes);
     store.runTransaction(transaction => {
-      clearPendingPaths(transaction, paths);
+      // Android can restart the app, and with it the startup cleanup, while this write runs.
+      const pendingCount = clearPendingPaths(transaction, paths);
+      if (pendingCount < paths.length) {
+        throw new Error(`Only ${pendingCount} of ${paths.length} paths are still pending`);
+      }
       writeRows(transaction, written);
     });
   } catch (error) {

@@ -22,12 +22,14 @@ export function markFilesObsolete(transaction: Transaction, paths: string[]): vo
   insertPendingPaths(transaction, paths, 'obsolete');
 }
 
-export function clearPendingPaths(transaction: Transaction, paths: string[]): void {
+/** Returns how many of `paths` were pending. */
+export function clearPendingPaths(transaction: Transaction, paths: string[]): number {
   const pathValues = sql`(select value from json_each(${JSON.stringify(paths)}))`;
-  transaction
+  return transaction
     .delete(pendingFileDeletions)
     .where(inArray(pendingFileDeletions.path, pathValues))
-    .run();
+    .returning({ path: pendingFileDeletions.path })
+    .all().length;
 }
 
 export function getPendingPaths(database: Database, reason?: DeletionReason): string[] {

@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/ui/screen';
+import { CameraUnavailable } from '@/features/capture/components/camera-unavailable';
+import { Viewfinder, type ViewfinderOptions } from '@/features/capture/components/viewfinder';
+import { fitInside, type Size } from '@/lib/image-size';
+
+const ASPECT_RATIOS = { picture: { width: 3, height: 4 }, video: { width: 9, height: 16 } };
+/** On a short screen, the controls overlap the viewfinder so that it keeps this height. */
+const MIN_VIEWFINDER_HEIGHT_PX = 520;
+
+interface CameraScreenProps extends ViewfinderOptions {
+  /** The panel at the bottom. */
+  controls: ReactNode;
+}
+
+/** The layout of every camera screen, with its permission and failure states. */
+export function CameraScreen({ controls, ...options }: CameraScreenProps): ReactElement {
+  const [area, setArea] = useState<Size>();
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const { camera, mode } = options;
+
+  if (camera.status === 'denied' || camera.status === 'failed') {
+    return <CameraUnavailable camera={camera} />;
+  }
+
+  function renderViewfinder({ width, height }: Size): ReactElement {
+    const uncoveredHeight = height - controlsHeight;
+    const maxHeight = Math.max(uncoveredHeight, Math.min(height, MIN_VIEWFINDER_HEIGHT_PX));
+    const size = fitInside(ASPECT_RATIOS[mode], { width, height: maxHeight });
+    const coveredHeight = Math.max(0, size.height - uncoveredHeight);
+    return <Viewfinder {...options} size={size} coveredHeight={coveredHeight} />;
+  }
+
+  return (
+    <Screen isFullWidth>
+      <View className="flex-1 items-center" onLayout={event => setArea(event.nativeEvent.layout)}>
+        {area && renderViewfinder(area)}
+        <View
+          className="absolute inset-x-0 bottom-0"
+          onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+        >
+          <View className="bg-background absolute inset-0 opacity-90" />
+          <View className="max-w-content w-full self-center px-4">{controls}</View>
+        </View>
+      </View>
+    </Screen>
+  );
+}

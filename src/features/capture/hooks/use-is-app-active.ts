@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Returns false in the background, and on iOS also under Control Center or a system prompt. */
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+}
