@@ -9,6 +9,9 @@ const COLUMN_CLASS_NAME = 'w-full max-w-content self-center';
 // Leaves room below the focused field for its error or suggestions.
 const FOCUSED_FIELD_MARGIN_PX = 72;
 
+/** The gutters of a virtualised list inside a `Screen`. */
+export const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
+
 interface ScreenProps {
   children: ReactNode;
   /** The main actions, fixed at the bottom and kept above the keyboard. */

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,8 @@ interface SheetContentProps {
   onClose?: () => void;
   /** Pass false when `onClose` may leave the sheet open, for example to ask about unsaved text. */
   canSwipeToClose?: boolean;
+  /** Called once, when the opening animation ends. Focus an input here, not with `autoFocus`. */
+  onOpened?: () => void;
   /**
    * Mounted only while the sheet is open. Keep an input's state inside `children`: state from
    * outside arrives one render late, which moves the cursor.
@@ -56,6 +58,7 @@ function SheetContent({
   title,
   onClose,
   canSwipeToClose = true,
+  onOpened,
   children
 }: SheetContentProps): ReactElement {
   const sheetId = useId();
@@ -63,7 +66,15 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
   const isCovered = useModalRegistration();
+  const hasOpenedRef = useRef(false);
   useAnnouncement(title);
+
+  function handleIndexChange(snapIndex: number): void {
+    if (snapIndex >= 0 && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpened?.();
+    }
+  }
 
   const handleBackPress = useEffectEvent(() => {
     onClose?.();
@@ -99,6 +110,7 @@ function SheetContent({
             topInset={insets.top + TOP_MARGIN_PX}
             enablePanDownToClose={canSwipeToClose && onClose !== undefined}
             keyboardBlurBehavior="restore"
+            onChange={handleIndexChange}
             onClose={onClose}
             handleComponent={SheetHandle}
             footerComponent={SheetFooterHost}

@@ -8,6 +8,8 @@ import { create } from 'zustand';
 import { announceMessage } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { calculateTaskPercent } from '@/components/ui/task-progress-view';
+import type { TaskProgress } from '@/lib/long-task';
 import { ColorSchemeScope } from '@/theme/color-scheme';
 import { DURATIONS_MS } from '@/theme/motion';
 import { FLOATING_SHADOW } from '@/theme/shadows';
@@ -28,6 +30,12 @@ const useSnackbarStore = create<{ request: SnackbarRequest | null }>(() => ({ re
 export function showSnackbar(message: string, action?: SnackbarRequest['action']): void {
   useSnackbarStore.setState({ request: { message, action } });
   announceMessage(message);
+}
+
+/** For work that outlives its screen. Updates are not announced, because they are frequent. */
+export function showProgressSnackbar(label: string, progress: TaskProgress): void {
+  const message = `${label} ${calculateTaskPercent(progress)}%`;
+  useSnackbarStore.setState({ request: { message } });
 }
 
 export function hideSnackbar(): void {

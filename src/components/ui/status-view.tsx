@@ -19,8 +19,8 @@ interface StatusViewProps {
   children?: ReactNode;
 }
 
-/** Fills its parent with a centred message, and scrolls when large text does not fit. */
-export function EmptyView({
+/** A centred message for a parent that already scrolls, such as an empty list. */
+export function StatusMessage({
   title,
   message,
   icon,
@@ -29,11 +29,7 @@ export function EmptyView({
   children
 }: StatusViewProps): ReactElement {
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center p-6"
-    >
+    <View className="grow items-center justify-center p-6">
       {illustration}
       {icon && (
         <Card className="h-18 w-18 items-center justify-center rounded-xl">
@@ -49,6 +45,19 @@ export function EmptyView({
         </Text>
         {children ? <View className="mt-2 w-full items-center gap-3">{children}</View> : null}
       </View>
+    </View>
+  );
+}
+
+/** Fills its parent with a centred message, and scrolls when large text does not fit. */
+export function EmptyView(props: StatusViewProps): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+    >
+      <StatusMessage {...props} />
     </ScrollView>
   );
 }

@@ -9,6 +9,12 @@ import { Text } from '@/components/ui/text';
 import type { TaskProgress } from '@/lib/long-task';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
+export function calculateTaskPercent(progress: TaskProgress | null): number {
+  return progress?.totalCount
+    ? Math.floor((progress.completedCount * 100) / progress.totalCount)
+    : 0;
+}
+
 interface TaskProgressViewProps {
   label: string;
   /** Null until the task reports its first progress. */
@@ -23,7 +29,7 @@ export function TaskProgressView({
   onCancel,
   className
 }: TaskProgressViewProps): ReactElement {
-  const percent = progress?.totalCount ? (progress.completedCount * 100) / progress.totalCount : 0;
+  const percent = calculateTaskPercent(progress);
   useAnnouncement(label);
 
   return (
@@ -35,7 +41,7 @@ export function TaskProgressView({
         </Text>
         {progress && (
           <Text variant="small" tone="muted" isTabular>
-            {Math.floor(percent)}%
+            {percent}%
           </Text>
         )}
       </View>

@@ -1,0 +1,57 @@
+import Film from 'lucide-react-native/icons/film';
+import Image from 'lucide-react-native/icons/image';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import type { Project } from '@/db/schema/project-tables';
+import { useProjectDeletion } from '@/features/home/hooks/use-project-deletion';
+import { EditProjectSheet } from '@/features/projects/components/edit-project-sheet';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
+
+interface ProjectHeaderProps {
+  project: Project;
+  stateCount: number;
+}
+
+/** The Project screen's header actions and the sheets that they open. */
+export function ProjectHeader({ project, stateCount }: ProjectHeaderProps): ReactElement {
+  const projectId = project.id;
+  const navigation = useAppNavigation();
+  const requestDeletion = useProjectDeletion();
+  const [openSheet, setOpenSheet] = useState<'details' | 'export' | null>(null);
+
+  const menuActions: MenuAction[] = [
+    { label: 'Edit details', icon: Pencil, onSelect: () => setOpenSheet('details') },
+    {
+      label: 'Choose cover',
+      icon: Image,
+      disabled: stateCount === 0,
+      onSelect: () => navigation.navigate('ChooseCover', { projectId })
+    },
+    {
+      label: 'Source videos',
+      icon: Film,
+      onSelect: () => navigation.navigate('SourceVideos', { projectId })
+    },
+    {
+      label: 'Delete project',
+      icon: Trash2,
+      isDestructive: true,
+      onSelect: () => requestDeletion(project)
+    }
+  ];
+
+  return (
+    <>
+      <ScreenHeader title="Project">
+        <ActionMenu label="Project options" actions={menuActions} />
+      </ScreenHeader>
+      {openSheet === 'details' && (
+        <EditProjectSheet projectId={projectId} onClose={() => setOpenSheet(null)} />
+      )}
+    </>
+  );
+}

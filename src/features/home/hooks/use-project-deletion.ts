@@ -1,0 +1,41 @@
+import { useErrorReporter } from '@/components/hooks/use-error-reporter';
+import { showConfirmDialog } from '@/components/ui/dialog';
+import { showProgressSnackbar, showSnackbar } from '@/components/ui/snackbar';
+import { useAppServices } from '@/db/app-services';
+import { commitDeletion } from '@/db/file-transactions';
+import type { Project } from '@/db/schema/project-tables';
+import { deleteProject } from '@/features/projects/project.repository';
+import type { TaskProgress } from '@/lib/long-task';
+
+function showDeletionProgress(progress: TaskProgress): void {
+  if (progress.totalCount > 1) {
+    showProgressSnackbar('Freeing up storage…', progress);
+  }
+}
+
+/** Returns a function that asks for confirmation, then deletes the project and its files. */
+export function useProjectDeletion(): (project: Pick<Project, 'id' | 'title'>) => Promise<void> {
+  const services = useAppServices();
+  const reportError = useErrorReporter();
+
+  return async ({ id, title }) => {
+    const isConfirmed = await showConfirmDialog({
+      title: `Delete “${title}”?`,
+      message:
+        'Its photos, videos, notes, parts and guide progress will be removed from this phone. This cannot be undone.',
+      confirmLabel: 'Delete project',
+      isDestructive: true
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await commitDeletion(services, transaction => deleteProject(transaction, id), {
+        onProgress: showDeletionProgress
+      });
+      showSnackbar('Project deleted');
+    } catch (error) {
+      reportError(error);
+    }
+  };
+}

@@ -1,0 +1,84 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { StatusMessage } from '@/components/ui/status-view';
+import { useAppServices } from '@/db/app-services';
+import type { ProjectDirection } from '@/db/schema/enums';
+import { useQuery } from '@/db/use-query';
+import { CaptureOptions } from '@/features/home/components/capture-options';
+import { PhotoStackIllustration } from '@/features/home/components/photo-stack-illustration';
+import { ProjectHeader } from '@/features/home/components/project-header';
+import { ProjectOverview } from '@/features/home/components/project-overview';
+import { StateList } from '@/features/home/components/state-list';
+import { StateListHeading } from '@/features/home/components/state-list-heading';
+import { usePhotoCaptureLauncher } from '@/features/home/hooks/use-photo-capture-launcher';
+import { recordOpenedDate } from '@/features/home/opened-date.service';
+import { getStateSummaries } from '@/features/home/state-list.repository';
+import { findProject } from '@/features/projects/project.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+const EMPTY_MESSAGES: Record<ProjectDirection, string> = {
+  teardown:
+    'Take a photo before each part comes off, record the whole job, or import a video that you already have.',
+  build:
+    'Take a photo after each part goes on, record the whole job, or import a video that you already have.'
+};
+
+export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): ReactElement | null {
+  const { projectId } = route.params;
+  const { store } = useAppServices();
+  const project = useQuery(findProject, projectId);
+  const states = useQuery(getStateSummaries, projectId);
+  const openPhotoCapture = usePhotoCaptureLauncher(projectId);
+  useRemoveScreenWhen(project === undefined);
+  useEffect(() => recordOpenedDate(store, projectId), [store, projectId]);
+
+  if (project === undefined) {
+    return null;
+  }
+
+  const hasStates = states.length > 0;
+
+  return (
+    <Screen
+      footer={
+        hasStates ? (
+          <Button
+            label="Follow guide"
+            icon={Play}
+            onPress={() => navigation.navigate('Guide', { projectId })}
+          />
+        ) : (
+          <Button label="Take the first photo" icon={Camera} onPress={openPhotoCapture} />
+        )
+      }
+    >
+      <ProjectHeader project={project} stateCount={states.length} />
+      <StateList
+        projectId={projectId}
+        states={states}
+        header={
+          <View>
+            <View className="gap-3">
+              <ProjectOverview project={project} stateCount={states.length} />
+              <CaptureOptions projectId={projectId} />
+            </View>
+            {hasStates && <StateListHeading projectId={projectId} states={states} />}
+          </View>
+        }
+        emptyView={
+          <StatusMessage
+            illustration={<PhotoStackIllustration />}
+            title="No states yet"
+            message={EMPTY_MESSAGES[project.direction]}
+          />
+        }
+      />
+    </Screen>
+  );
+}
