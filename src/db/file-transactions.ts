@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { AppServices } from '@/db/app-services';
 import { clearPendingPaths, getPendingPaths, insertPendingPaths } from '@/db/pending-deletions';
 import { releaseStorageReserve, restoreStorageReserve } from '@/db/storage-reserve';
-import { executeTransaction, type Transaction } from '@/db/transaction';
+import { executeTransaction, type Transaction, type TransactionCallback } from '@/db/transaction';
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
 import { StorageFullError } from '@/lib/storage-full-error';
 import { resolveDocumentUri } from '@/platform/file-locations';
@@ -87,25 +87,24 @@ export async function commitWithFiles<TWritten>(
  * Commits `deleteRows`, then deletes the files that it marked obsolete. Works on a full disk, where
  * `deleteRows` runs a second time.
  */
-export async function commitDeletion(
+export async function commitDeletion<TResult>(
   services: StorageServices,
-  deleteRows: (transaction: Transaction) => void,
+  deleteRows: TransactionCallback<TResult>,
   options?: ProgressOptions
-): Promise<void> {
-  const { store, files } = services;
-  let isReserveReleased = false;
+): Promise<TResult> {
+  async function deleteRowsAndFiles(): Promise<TResult> {
+    const result = services.store.runTransaction(deleteRows);
+    await deleteObsoleteFiles(services, options);
+    return result;
+  }
+
   try {
-    store.runTransaction(deleteRows);
+    return await deleteRowsAndFiles();
   } catch (error) {
     if (!(error instanceof StorageFullError)) {
       throw error;
     }
-    await releaseStorageReserve(files);
-    isReserveReleased = true;
-    store.runTransaction(deleteRows);
-  }
-  await deleteObsoleteFiles(services, options);
-  if (isReserveReleased) {
-    await restoreStorageReserve(files);
+    await releaseStorageReserve(services.files);
+    return deleteRowsAndFiles().finally(() => restoreStorageReserve(services.files));
   }
 }

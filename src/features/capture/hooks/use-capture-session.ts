@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { useAsyncAction } from '@/components/hooks/use-async-action';
+import { showConfirmDialog } from '@/components/ui/dialog';
+import { useAppServices } from '@/db/app-services';
+import { commitDeletion } from '@/db/file-transactions';
+import type { PhotoSlot } from '@/db/schema/enums';
+import type { CapturedState } from '@/db/schema/state-tables';
+import { useQuery } from '@/db/use-query';
+import {
+  deleteShot,
+  findLatestState,
+  findShot,
+  getInsertPosition,
+  moveShot,
+  type Shot
+} from '@/features/capture/shot.repository';
+import { resolveSlotConflict } from '@/features/capture/slot-conflict';
+import type { MergeRecord } from '@/features/states/state-merge.repository';
+import { countStates } from '@/features/states/state-order.repository';
+import { createStateFromPhoto } from '@/features/states/state-photo.service';
+import { getState } from '@/features/states/state.repository';
+
+export interface CaptureSession {
+  latestState: CapturedState | undefined;
+  shot: Shot | undefined;
+  saveShot: (sourceUri: string) => Promise<void>;
+  changeSlot: (shot: Shot, slot: PhotoSlot) => void;
+  discardShot: (shot: Shot) => void;
+}
+
+export function useCaptureSession(projectId: string, insertPosition?: number): CaptureSession {
+  const services = useAppServices();
+  const { database } = services.store;
+  const [followingStateCount] = useState(() =>
+    insertPosition === undefined ? 0 : countStates(database, projectId) - insertPosition
+  );
+  const [savedShot, setSavedShot] = useState<{ photoId?: string; mergeRecord?: MergeRecord }>({});
+  const latestState = useQuery(findLatestState, projectId, followingStateCount);
+  const latestShot = useQuery(findShot, projectId, followingStateCount, savedShot.photoId);
+
+  async function saveShot(sourceUri: string): Promise<void> {
+    const position = getInsertPosition(database, projectId, followingStateCount);
+    const stateId = await createStateFromPhoto(services, { projectId, sourceUri, position });
+    setSavedShot({ photoId: getState(database, stateId).primaryPhotoId });
+  }
+
+  const slotChange = useAsyncAction(async (shot: Shot, slot: PhotoSlot) => {
+    const targetSlot =
+      slot === 'primary' || shot.precedingState === undefined
+        ? slot
+        : await resolveSlotConflict(shot.precedingState, slot, shot.slot);
+    if (targetSlot === null) {
+      return;
+    }
+    const { photoId, mergeRecord } = savedShot;
+    const move = { targetSlot, mergeRecord, newStateId: services.crypto.createUuid() };
+    const nextRecord = await commitDeletion(services, transaction =>
+      moveShot(transaction, shot, move)
+    );
+    setSavedShot(current =>
+      current.photoId === photoId ? { photoId, mergeRecord: nextRecord } : current
+    );
+  });
+
+  const discard = useAsyncAction(async (shot: Shot) => {
+    const isConfirmed = await showConfirmDialog({
+      title: 'Discard this photo?',
+      message:
+        shot.slot === 'primary'
+          ? `State ${shot.state.position + 1} is deleted with its photos, note and parts. This cannot be undone.`
+          : 'The photo is deleted. This cannot be undone.',
+      confirmLabel: 'Discard',
+      isDestructive: true
+    });
+    if (isConfirmed) {
+      await commitDeletion(services, transaction => deleteShot(transaction, shot));
+    }
+  });
+
+  return {
+    latestState,
+    shot: latestShot,
+    saveShot,
+    changeSlot: slotChange.run,
+    discardShot: discard.run
+  };
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { useAsyncAction } from '@/components/hooks/use-async-action';
+import { useAppServices } from '@/db/app-services';
+import type { PhotoSlot } from '@/db/schema/enums';
+import { useQuery } from '@/db/use-query';
+import { PhotoCamera } from '@/features/capture/components/photo-camera';
+import { ShutterStatus } from '@/features/capture/components/shutter-status';
+import { useCamera } from '@/features/capture/hooks/use-camera';
+import { takePicture } from '@/features/capture/take-picture';
+import { SLOT_LABELS } from '@/features/states/photo-slots';
+import { saveSlotPhoto } from '@/features/states/state-photo.service';
+import { findState } from '@/features/states/state.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+import { discardCacheFile } from '@/platform/file-locations';
+
+// The camera cannot switch to a macro lens.
+const CLOSE_UP_HINT = 'For a sharp close-up, move back and zoom in';
+
+const HINTS: Record<PhotoSlot, string> = {
+  primary: 'This shot replaces the primary photo',
+  detail1: CLOSE_UP_HINT,
+  detail2: CLOSE_UP_HINT,
+  tray: 'Lay the parts out so that each one shows'
+};
+
+export function SlotCaptureScreen({ route, navigation }: ScreenProps<'SlotCapture'>): ReactElement {
+  const { stateId, slot } = route.params;
+  const services = useAppServices();
+  const camera = useCamera();
+  useRemoveScreenWhen(useQuery(findState, stateId) === undefined);
+
+  const capture = useAsyncAction(async () => {
+    const sourceUri = await takePicture(services.files, camera);
+    services.haptics.playHaptic('commit');
+    await saveSlotPhoto(services, { stateId, slot, sourceUri }).finally(() =>
+      discardCacheFile(services.files, sourceUri)
+    );
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <PhotoCamera
+      camera={camera}
+      title={`${SLOT_LABELS[slot]} photo`}
+      hint={HINTS[slot]}
+      onShutter={capture.run}
+    >
+      <ShutterStatus isSaving={capture.isRunning} />
+    </PhotoCamera>
+  );
+}
