@@ -9,6 +9,7 @@ import type { ExternalFile } from '@/platform/services/file-exchange';
 export type RootStackParamList = {
   Projects: undefined;
   Project: { projectId: string };
+  ChooseCover: { projectId: string };
   Settings: undefined;
   About: undefined;
   Licenses: undefined;
