@@ -1,0 +1,78 @@
+import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { OptionCard } from '@/components/ui/option-card';
+import { SheetFooter } from '@/components/ui/sheet-footer';
+import { useAppServices } from '@/db/app-services';
+import { useQuery } from '@/db/use-query';
+import { getExportSummary } from '@/features/project-files/export.repository';
+import type { ExportDestination } from '@/features/project-files/hooks/use-project-export';
+import { formatFileSummary } from '@/features/project-files/summary-text';
+
+interface ExportOptionsProps {
+  projectId: string;
+  onExport: (destination: ExportDestination) => void;
+  onPrint: () => void;
+}
+
+export function ExportOptions({ projectId, onExport, onPrint }: ExportOptionsProps): ReactElement {
+  const { sharing } = useAppServices();
+  const summary = useQuery(getExportSummary, projectId);
+  const [format, setFormat] = useState<'projectFile' | 'pdf'>('projectFile');
+  const isProjectFile = format === 'projectFile';
+  const hasSteps = summary.stepCount > 0;
+
+  return (
+    <>
+      <View role="radiogroup" aria-label="Export format" className="gap-3">
+        <OptionCard
+          icon={FileArchive}
+          title="Project file"
+          description={`Opens in Putback on another phone\n${formatFileSummary(summary)}`}
+          isSelected={isProjectFile}
+          onPress={() => setFormat('projectFile')}
+        />
+        <OptionCard
+          icon={Printer}
+          title="Printable guide"
+          description={
+            hasSteps ? 'A PDF anyone can read, with a parts sheet' : 'Add a state to print a guide'
+          }
+          isSelected={!isProjectFile}
+          disabled={!hasSteps}
+          onPress={() => setFormat('pdf')}
+        />
+      </View>
+      <View className="gap-2">
+        <Notice icon={LockOpen} tone="warning">
+          This file is not encrypted. Anyone who has it can see its photos and notes.
+        </Notice>
+        <Notice icon={VideoOff}>Videos and unfinished reviews are left out.</Notice>
+      </View>
+      <SheetFooter>
+        {isProjectFile && sharing.canSaveToDevice && (
+          <Button
+            label="Save to device"
+            variant="secondary"
+            size="small"
+            icon={Download}
+            onPress={() => onExport('device')}
+          />
+        )}
+        {isProjectFile ? (
+          <Button label="Share file" icon={Share} onPress={() => onExport('shareSheet')} />
+        ) : (
+          <Button label="Continue" onPress={onPrint} />
+        )}
+      </SheetFooter>
+    </>
+  );
+}

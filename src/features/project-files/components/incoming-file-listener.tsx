@@ -1,0 +1,56 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+
+import { useIsModalOpen } from '@/components/ui/modal-stack';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { useAppServices } from '@/db/app-services';
+import {
+  createOpenImportAction,
+  useRejectedImportKey
+} from '@/features/project-files/import-navigation';
+import type { ExternalFile } from '@/platform/services/file-exchange';
+
+/** Another screen on top would interrupt the work of these routes. */
+const BLOCKING_ROUTE_NAMES = ['RecordSession', 'ImportProject'];
+
+/**
+ * Opens the files that other apps send, in order of arrival. A file waits for a recording, an
+ * import or an open sheet or dialog to end. Render it inside the navigation container.
+ */
+export function IncomingFileListener(): null {
+  const { incomingFiles } = useAppServices();
+  const navigation = use(NavigationContainerRefContext);
+  const isModalOpen = useIsModalOpen();
+  const rejectedImportKey = useRejectedImportKey();
+  const queueRef = useRef<ExternalFile[]>([]);
+
+  const openNextFile = useEffectEvent(() => {
+    const route = navigation?.isReady() ? navigation.getCurrentRoute() : undefined;
+    if (route === undefined || isModalOpen) {
+      return;
+    }
+    const isBlocked = BLOCKING_ROUTE_NAMES.includes(route.name) && route.key !== rejectedImportKey;
+    const file = isBlocked ? undefined : queueRef.current.shift();
+    if (file) {
+      navigation?.dispatch(createOpenImportAction(route.name, file));
+    }
+  });
+
+  const enqueueFile = useEffectEvent((file: ExternalFile) => {
+    queueRef.current.push(file);
+    openNextFile();
+    if (queueRef.current.includes(file) && navigation?.isReady()) {
+      showSnackbar('The file will open when you finish here.');
+    }
+  });
+
+  useEffect(() => {
+    void incomingFiles.getLaunchFile().then(file => file && enqueueFile(file));
+    return incomingFiles.addFileListener(file => enqueueFile(file));
+  }, [incomingFiles]);
+
+  useEffect(() => navigation?.addListener('state', () => openNextFile()), [navigation]);
+  useEffect(() => openNextFile(), [isModalOpen, rejectedImportKey]);
+
+  return null;
+}

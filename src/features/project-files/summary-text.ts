@@ -1,0 +1,33 @@
+import prettyBytes from 'pretty-bytes';
+
+import type { ProjectFileSummary } from '@/features/project-files/export.repository';
+import type { Manifest } from '@/features/project-files/manifest/manifest.schema';
+import { formatCount } from '@/lib/text';
+
+/** Returns, for example, "8 steps · 14 photos · 31 MB". */
+export function formatFileSummary({
+  stepCount,
+  photoCount,
+  sizeBytes
+}: ProjectFileSummary): string {
+  return [
+    formatCount(stepCount, 'step'),
+    formatCount(photoCount, 'photo'),
+    prettyBytes(sizeBytes)
+  ].join(' · ');
+}
+
+/** Returns null when the file has no progress to keep. */
+export function formatGuideProgress({ guideRun, states }: Manifest): string | null {
+  if (guideRun === null) {
+    return null;
+  }
+  const completedCount = new Set(guideRun.completedStateIds).size;
+  const checkedCount = new Set(guideRun.checkedPartIds).size;
+  const facts = [
+    completedCount > 0 && `${completedCount} of ${formatCount(states.length, 'step')} done`,
+    checkedCount > 0 && `${formatCount(checkedCount, 'part')} checked`,
+    guideRun.runCount > 1 && `Run ${guideRun.runCount}`
+  ];
+  return facts.filter(Boolean).join(' · ') || null;
+}
