@@ -1,0 +1,12 @@
+import type { ImageSize } from '@/platform/services/images';
+
+/** What the camera points at. */
+export interface CameraFeed {
+  readonly size: ImageSize;
+  /** True when the frame changes without a call to `advanceStage`. */
+  readonly isLive: boolean;
+  getFrame(): CanvasImageSource;
+  /** Removes the next part from a drawn gadget. */
+  advanceStage?(): void;
+  close?(): void;
+}

@@ -1,0 +1,20 @@
+import type { PreviewSettings } from './preview-settings';
+
+export type VolumeKey = 'up' | 'down';
+
+/** The commands that the app's window exposes to the control panel and to Playwright. */
+export interface PreviewControls {
+  pressVolumeKey(key: VolumeKey): Promise<void>;
+  updateSettings(settings: Partial<PreviewSettings>): void;
+  /** Reload the app after this resolves. */
+  loadSampleProjects(): Promise<void>;
+  /** Reload the app after this resolves. */
+  resetData(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    /** Undefined until the app has started. */
+    previewControls?: PreviewControls;
+  }
+}

@@ -1,0 +1,82 @@
+import { type ReactNode, useTransition } from 'react';
+
+import type { PreviewControls } from '../preview-controls';
+import { type PreviewSettings, usePreviewSettings } from '../preview-settings';
+
+interface SettingSwitchProps {
+  name: keyof PreviewSettings;
+  label: string;
+}
+
+function SettingSwitch({ name, label }: SettingSwitchProps): ReactNode {
+  const isEnabled = usePreviewSettings(settings => settings[name]);
+
+  return (
+    <label>
+      {label}
+      <input
+        type="checkbox"
+        role="switch"
+        checked={isEnabled}
+        onChange={event => usePreviewSettings.setState({ [name]: event.target.checked })}
+      />
+    </label>
+  );
+}
+
+interface ControlPanelProps {
+  getControls(): PreviewControls | undefined;
+}
+
+export function ControlPanel({ getControls }: ControlPanelProps): ReactNode {
+  const [isBusy, startTransition] = useTransition();
+
+  function runAndReload(command: 'loadSampleProjects' | 'resetData'): void {
+    startTransition(async () => {
+      await getControls()?.[command]();
+      location.reload();
+    });
+  }
+
+  function confirmReset(): void {
+    if (confirm('Delete every project, photo and setting in this preview?')) {
+      runAndReload('resetData');
+    }
+  }
+
+  return (
+    <aside className="panel">
+      <h1>Putback preview</h1>
+      <p>The phone app, with your browser standing in for the camera, keys and storage.</p>
+
+      <h2>Volume keys</h2>
+      <div className="panel-buttons">
+        <button onClick={() => getControls()?.pressVolumeKey('up')}>Volume up</button>
+        <button onClick={() => getControls()?.pressVolumeKey('down')}>Volume down</button>
+      </div>
+
+      <h2>Device</h2>
+      <div className="panel-switches">
+        <SettingSwitch name="isWebcamEnabled" label="Use webcam" />
+        <SettingSwitch name="isCameraDenied" label="Deny camera" />
+        <SettingSwitch name="isMicrophoneDenied" label="Deny microphone" />
+        <SettingSwitch name="isStorageFull" label="Storage full" />
+      </div>
+
+      <h2>Data</h2>
+      <div className="panel-buttons">
+        <button
+          className="primary"
+          disabled={isBusy}
+          onClick={() => runAndReload('loadSampleProjects')}
+        >
+          Load sample projects
+        </button>
+        <button disabled={isBusy} onClick={confirmReset}>
+          Reset data
+        </button>
+      </div>
+      <p>Drop a .putback file on the phone to open it as if from another app.</p>
+    </aside>
+  );
+}
