@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PREVIEW_PORT = 8082;
+
+// PREVIEW_URL names a running preview to test; without it, Playwright starts one.
+const { CHROMIUM_PATH = 'chromium', PREVIEW_URL } = process.env;
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // The first test also waits for Metro to build the bundle.
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
+    launchOptions: { executablePath: which.sync(CHROMIUM_PATH) },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure'
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      testMatch: '*.scene.ts',
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) }
+    }
+  ],
+  webServer: PREVIEW_URL
+    ? undefined
+    : { command: `npm run dev -- --port ${PREVIEW_PORT}`, port: PREVIEW_PORT, timeout: 120_000 }
+});
