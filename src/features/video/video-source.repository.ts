@@ -24,6 +24,12 @@ export interface VideoSourceSummary extends VideoSource {
   markerCount: number;
 }
 
+export interface ExtractedState {
+  id: string;
+  position: number;
+  timeMs: number;
+}
+
 export function findVideoSource(
   database: Database,
   videoSourceId: string
@@ -43,6 +49,20 @@ export function getSegments(database: Database, videoSourceId: string): VideoSeg
 
 export function getTimeline(database: Database, videoSourceId: string): Timeline {
   return createTimeline(getSegments(database, videoSourceId));
+}
+
+/** Returns the states that came from the source, in time order. */
+export function getExtractedStates(database: Database, videoSourceId: string): ExtractedState[] {
+  return database
+    .select({
+      id: states.id,
+      position: states.position,
+      timeMs: sql<number>`${states.sourceTimeMs}`
+    })
+    .from(states)
+    .where(eq(states.sourceVideoId, videoSourceId))
+    .orderBy(states.sourceTimeMs, states.position)
+    .all();
 }
 
 /** Returns the project's sources, newest first, in one statement. */

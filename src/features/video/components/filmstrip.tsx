@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FrameImage } from '@/features/video/components/frame-image';
+import { getFrameDecodeMs } from '@/features/video/frame-times';
+import type { VideoSession } from '@/features/video/hooks/use-video-session';
+import {
+  getViewportFraction,
+  listViewportTiles,
+  type TimelineViewport
+} from '@/features/video/timeline-viewport';
+
+const TARGET_TILE_WIDTH_PX = 48;
+
+interface FilmstripProps {
+  session: VideoSession;
+  viewport: TimelineViewport;
+  widthPx: number;
+}
+
+/** Decodes only the tiles within `viewport`, whatever the duration. */
+export function Filmstrip({ session, viewport, widthPx }: FilmstripProps): ReactElement {
+  const { timeline, loadThumbnail } = session;
+  const tileCount = Math.ceil(widthPx / TARGET_TILE_WIDTH_PX);
+
+  return (
+    <View className="absolute right-0 bottom-1.5 left-0 h-11 overflow-hidden rounded-sm">
+      {listViewportTiles(timeline.durationMs, viewport, tileCount).map(({ startMs, spanMs }) => (
+        <View
+          key={startMs}
+          className="bg-muted absolute h-full"
+          style={{
+            left: getViewportFraction(viewport, startMs) * widthPx,
+            width: (spanMs / viewport.spanMs) * widthPx - 1
+          }}
+        >
+          <FrameImage
+            loadImage={loadThumbnail}
+            timeMs={getFrameDecodeMs(timeline, startMs + spanMs / 2)}
+            contentFit="cover"
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

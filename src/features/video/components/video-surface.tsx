@@ -1,0 +1,68 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { FrameImage } from '@/features/video/components/frame-image';
+import { getFrameDecodeMs } from '@/features/video/frame-times';
+import type { VideoSession } from '@/features/video/hooks/use-video-session';
+
+/** Longer than the repeat interval of a held step button, so that stepping decodes no still. */
+const STILL_DELAY_MS = 150;
+
+interface VideoSurfaceProps {
+  session: VideoSession;
+}
+
+/** A player can stop one frame away from the decoder, so the decoder's frame is drawn over it. */
+function PausedStill({ session }: VideoSurfaceProps): ReactElement | null {
+  const timeMs = useStore(session.player.store, state => state.timeMs);
+  const [settledTimeMs] = useDebounce(timeMs, STILL_DELAY_MS);
+
+  if (timeMs !== settledTimeMs) {
+    return null;
+  }
+
+  return (
+    <FrameImage
+      loadImage={session.loadStill}
+      timeMs={getFrameDecodeMs(session.timeline, timeMs)}
+      contentFit="contain"
+    />
+  );
+}
+
+/** Fills its parent with the whole picture at the playhead. */
+export function VideoSurface({ session }: VideoSurfaceProps): ReactElement {
+  const { store } = session.player;
+  const PlayerView = useStore(store, state => state.segmentPlayer?.PlayerView);
+  const isPaused = useStore(store, state => state.mode === 'paused');
+  const isSegmentUnreadable = useStore(store, state => state.isSegmentUnreadable);
+
+  if (isSegmentUnreadable) {
+    return (
+      <View className="bg-card flex-1 items-center justify-center gap-2 px-6">
+        <Icon icon={VideoOff} tone="muted" size={32} />
+        <Text tone="muted" className="text-center">
+          This part of the video is missing or damaged.
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Video"
+      className="flex-1 items-center justify-center bg-black"
+    >
+      {PlayerView ? <PlayerView style={StyleSheet.absoluteFill} /> : <Spinner size="large" />}
+      {isPaused && <PausedStill session={session} />}
+    </View>
+  );
+}
