@@ -12,15 +12,10 @@ const IS_TEMPORARY_COPY = Platform.OS === 'ios';
 async function copyFromProvider(contentUri: string, destinationUri: string): Promise<void> {
   const destination = new File(destinationUri);
   createParentDirectory(destination);
-  try {
-    await new File(contentUri).copy(destination, { overwrite: true });
-    // A provider that streams through a pipe reports length 0, and `copy` then writes no bytes.
-    if (destination.size === 0) {
-      await copyAsync({ from: contentUri, to: destinationUri });
-    }
-  } catch (error) {
-    await deviceFiles.deleteFile(destinationUri);
-    throw error;
+  await new File(contentUri).copy(destination, { overwrite: true });
+  // A provider that streams through a pipe reports length 0, and `copy` then writes no bytes.
+  if (destination.size === 0) {
+    await copyAsync({ from: contentUri, to: destinationUri });
   }
 }
 
