@@ -7,6 +7,7 @@ import { RenderFailureScreen } from '@/app/failure-screens';
 import { RootNavigator } from '@/app/root-navigator';
 import { useStartupTasks } from '@/app/use-startup-tasks';
 import { ModalHost } from '@/components/ui/modal-host';
+import { IncomingFileListener } from '@/features/project-files/components/incoming-file-listener';
 import { useFocusedColorScheme } from '@/navigation/dark-screen';
 import { getNavigationTheme } from '@/navigation/navigation-theme';
 import { useScopedColorScheme } from '@/theme/color-scheme';
@@ -24,6 +25,7 @@ export function AppShell(): ReactElement {
           <ModalHost>
             <RootNavigator />
           </ModalHost>
+          <IncomingFileListener />
         </NavigationContainer>
       </ErrorBoundary>
     </>

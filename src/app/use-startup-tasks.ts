@@ -2,8 +2,12 @@ import { useEffect } from 'react';
 
 import { useAppServices, type AppServices } from '@/db/app-services';
 import { runStartupCleanup } from '@/db/startup-cleanup';
+import { deleteExpiredExports } from '@/platform/export-cache';
 
-const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [runStartupCleanup];
+const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
+  runStartupCleanup,
+  deleteExpiredExports
+];
 
 async function runStartupTasks(services: AppServices): Promise<void> {
   for (const runTask of STARTUP_TASKS) {

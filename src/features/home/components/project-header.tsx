@@ -1,13 +1,16 @@
 import Film from 'lucide-react-native/icons/film';
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderButton } from '@/components/ui/header-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { Project } from '@/db/schema/project-tables';
 import { useProjectDeletion } from '@/features/home/hooks/use-project-deletion';
+import { ExportSheet } from '@/features/project-files/components/export-sheet';
 import { EditProjectSheet } from '@/features/projects/components/edit-project-sheet';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
@@ -47,11 +50,17 @@ export function ProjectHeader({ project, stateCount }: ProjectHeaderProps): Reac
   return (
     <>
       <ScreenHeader title="Project">
+        <HeaderButton icon={Share} label="Export" onPress={() => setOpenSheet('export')} />
         <ActionMenu label="Project options" actions={menuActions} />
       </ScreenHeader>
       {openSheet === 'details' && (
         <EditProjectSheet projectId={projectId} onClose={() => setOpenSheet(null)} />
       )}
+      <ExportSheet
+        projectId={projectId}
+        isOpen={openSheet === 'export'}
+        onClose={() => setOpenSheet(null)}
+      />
     </>
   );
 }

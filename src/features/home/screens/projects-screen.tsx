@@ -1,3 +1,4 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { useQuery } from '@/db/use-query';
 import { ExplodedViewIllustration } from '@/features/home/components/exploded-view-illustration';
 import { SearchableProjectList } from '@/features/home/components/searchable-project-list';
 import { getProjectSummaries } from '@/features/home/project-list.repository';
+import { useImportPicker } from '@/features/project-files/hooks/use-import-picker';
 import { NewProjectSheet } from '@/features/projects/components/new-project-sheet';
 import { SafetyNoticeSheet } from '@/features/settings/components/safety-notice-sheet';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -19,6 +21,7 @@ import type { ScreenProps } from '@/navigation/root-stack';
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactElement {
   const projects = useQuery(getProjectSummaries);
   const [isCreating, setIsCreating] = useState(false);
+  const importPicker = useImportPicker();
   const hasProjects = projects.length > 0;
 
   return (
@@ -27,6 +30,14 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
       footer={
         <>
           <Button label="New project" icon={Plus} onPress={() => setIsCreating(true)} />
+          {!hasProjects && (
+            <Button
+              label="Import"
+              variant="secondary"
+              icon={FileInput}
+              onPress={() => importPicker.run()}
+            />
+          )}
         </>
       }
     >
@@ -34,6 +45,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
         <Text role="heading" variant="display" numberOfLines={1} className="flex-1">
           Projects
         </Text>
+        <HeaderButton icon={FileInput} label="Import file" onPress={() => importPicker.run()} />
         <HeaderButton
           icon={Settings}
           label="Settings"
