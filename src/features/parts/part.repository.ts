@@ -1,4 +1,4 @@
-import { asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import { parts, type PartRow } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
@@ -11,6 +11,10 @@ export interface PartDetails {
   quantity: number;
   note?: string | null;
 }
+
+type PartValues = PartDetails & Pick<PartRow, 'id' | 'stateId'>;
+
+const MAX_SUGGESTION_COUNT = 3;
 
 function createDetailColumns(
   details: PartDetails
@@ -36,16 +40,26 @@ export function getParts(database: Database, stateId: string): PartRow[] {
 /** Adds a part after the state's other parts. */
 export function insertPart(
   transaction: Transaction,
-  { id, stateId, ...details }: PartDetails & { id: string; stateId: string }
+  { id, stateId, ...details }: PartValues
 ): void {
+  const columns = createDetailColumns(details);
   transaction
     .insert(parts)
-    .values({ id, stateId, position: selectNextPosition(stateId), ...createDetailColumns(details) })
+    .values({ id, stateId, position: selectNextPosition(stateId), ...columns })
     .run();
 }
 
-export function updatePart(transaction: Transaction, partId: string, details: PartDetails): void {
-  transaction.update(parts).set(createDetailColumns(details)).where(eq(parts.id, partId)).run();
+/** Updates the part with this `id`, or inserts it when none exists. */
+export function upsertPart(transaction: Transaction, part: PartValues): void {
+  const updatedRows = transaction
+    .update(parts)
+    .set(createDetailColumns(part))
+    .where(eq(parts.id, part.id))
+    .returning({ id: parts.id })
+    .all();
+  if (updatedRows.length === 0) {
+    insertPart(transaction, part);
+  }
 }
 
 /** Appends the parts, in the order of `partIds`, to another state. Pin links are not changed. */
@@ -57,4 +71,33 @@ export function moveParts(transaction: Transaction, partIds: string[], stateId: 
       .where(eq(parts.id, partId))
       .run();
   }
+}
+
+/** Returns names from any project that contain `text`: prefix matches first, then by frequency. */
+export function getPartNameSuggestions(
+  database: Database,
+  text: string,
+  excludedPartId: string
+): string[] {
+  const name = text.trim();
+  if (name === '') {
+    return [];
+  }
+  // `searchText` starts with the name, so a later match is in the note.
+  const matchIndex = sql`instr(${parts.searchText}, ${createSearchText(name)})`;
+  return database
+    .select({ name: parts.name })
+    .from(parts)
+    .where(
+      and(
+        sql`${matchIndex} between 1 and length(${parts.name})`,
+        ne(parts.name, name),
+        ne(parts.id, excludedPartId)
+      )
+    )
+    .groupBy(parts.name)
+    .orderBy(sql`${matchIndex} > 1`, desc(count()), asc(parts.name))
+    .limit(MAX_SUGGESTION_COUNT)
+    .all()
+    .map(part => part.name);
 }

@@ -4,6 +4,8 @@ import type { CapturedState } from '@/db/schema/state-tables';
 /** The slots that may be empty. */
 export type OptionalSlot = Exclude<PhotoSlot, 'primary'>;
 
+type SlotColumns = Pick<CapturedState, `${PhotoSlot}PhotoId`>;
+
 const DETAIL_SLOTS = ['detail1', 'detail2'] as const;
 
 export const SLOT_LABELS: Record<PhotoSlot, string> = {
@@ -15,14 +17,14 @@ export const SLOT_LABELS: Record<PhotoSlot, string> = {
 
 export const DETAIL_LIMIT_MESSAGE = 'Up to two detail photos';
 
-export function getSlotColumn(slot: PhotoSlot): `${PhotoSlot}PhotoId` {
+export function getSlotColumn(slot: PhotoSlot): keyof SlotColumns {
   return `${slot}PhotoId`;
 }
 
-export function listPhotoIds(state: CapturedState): string[] {
+export function listPhotoIds(state: SlotColumns): string[] {
   return PHOTO_SLOTS.flatMap(slot => state[getSlotColumn(slot)] ?? []);
 }
 
-export function findEmptyDetailSlot(state: CapturedState): OptionalSlot | undefined {
+export function findEmptyDetailSlot(state: SlotColumns): OptionalSlot | undefined {
   return DETAIL_SLOTS.find(slot => state[getSlotColumn(slot)] === null);
 }

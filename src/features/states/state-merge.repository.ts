@@ -21,7 +21,7 @@ export interface MergeRecord {
 }
 
 /** A state has one label, so a second one is kept as a line of the note. */
-function mergeText({ sourceText: source, targetText: target }: MergeRecord): StateText {
+export function mergeStateText(target: StateText, source: StateText): StateText {
   const containerLabel = target.containerLabel ?? source.containerLabel;
   const otherLabel = source.containerLabel === containerLabel ? null : source.containerLabel;
   const noteLines = [target.changeNote, source.changeNote, otherLabel].filter(Boolean);
@@ -57,7 +57,7 @@ export function mergeStateIntoSlot(
   moveParts(transaction, record.partIds, targetStateId);
   deleteStateRow(transaction, source);
   updateState(transaction, targetStateId, { [getSlotColumn(slot)]: source.primaryPhotoId });
-  updateStateText(transaction, targetStateId, mergeText(record));
+  updateStateText(transaction, targetStateId, mergeStateText(target, source));
   return record;
 }
 
@@ -79,10 +79,11 @@ export function splitSlotIntoState(
   insertStates(transaction, state.projectId, [newState], state.position + 1);
 
   if (mergeRecord) {
-    moveParts(transaction, mergeRecord.partIds, newStateId);
-    if (isDeepEqual(pickText(state), mergeText(mergeRecord))) {
-      updateStateText(transaction, stateId, mergeRecord.targetText);
-      updateStateText(transaction, newStateId, mergeRecord.sourceText);
+    const { partIds, sourceText, targetText } = mergeRecord;
+    moveParts(transaction, partIds, newStateId);
+    if (isDeepEqual(pickText(state), mergeStateText(targetText, sourceText))) {
+      updateStateText(transaction, stateId, targetText);
+      updateStateText(transaction, newStateId, sourceText);
     }
   }
   clearInvalidPinLinks(transaction, stateId);

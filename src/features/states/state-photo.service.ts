@@ -1,9 +1,12 @@
 import type { AppServices } from '@/db/app-services';
 import type { PhotoSlot } from '@/db/schema/enums';
+import type { Photo } from '@/db/schema/project-tables';
+import { rotateMarksClockwise } from '@/features/markup/markup.repository';
 import { commitWithPhoto } from '@/features/photos/photo-file.service';
-import { insertPhoto } from '@/features/photos/photo.repository';
+import { insertPhoto, replacePhotoFile } from '@/features/photos/photo.repository';
 import { setSlotPhoto } from '@/features/states/slot.repository';
 import { insertStates } from '@/features/states/state.repository';
+import { resolveDocumentUri } from '@/platform/file-locations';
 
 interface NewStatePhoto {
   projectId: string;
@@ -39,5 +42,17 @@ export function saveSlotPhoto(
     sourceUri,
     writeRows: (transaction, file) =>
       setSlotPhoto(transaction, stateId, slot, { id: services.crypto.createUuid(), ...file })
+  });
+}
+
+/** Turns the photo and its markup by 90 degrees. */
+export function rotatePhotoClockwise(services: AppServices, photo: Photo): Promise<void> {
+  return commitWithPhoto(services, {
+    sourceUri: resolveDocumentUri(services.files, photo.path),
+    rotationDegrees: 90,
+    writeRows(transaction, file) {
+      replacePhotoFile(transaction, photo.id, file);
+      rotateMarksClockwise(transaction, photo.id);
+    }
   });
 }

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { clamp } from 'es-toolkit/math';
+import { omit } from 'es-toolkit/object';
 
 import { PHOTO_SLOTS, type PhotoSlot } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
@@ -18,6 +19,7 @@ import { trimToNull } from '@/lib/text';
 import type { Database } from '@/platform/services/database';
 
 export type StateText = Pick<CapturedState, 'changeNote' | 'containerLabel'>;
+export type StateWithoutText = Omit<CapturedState, keyof StateText | 'searchText'>;
 export type StatePhotos = Partial<Record<PhotoSlot, Photo>>;
 type NewState = Pick<CapturedState, 'id' | 'primaryPhotoId'> &
   Partial<Pick<CapturedState, 'sourceVideoId' | 'sourceTimeMs' | 'createdAt'>>;
@@ -33,6 +35,23 @@ export function getState(database: Database, stateId: string): CapturedState {
     throw new Error(`No state has stateId ${stateId}`);
   }
   return state;
+}
+
+export function findStateText(
+  database: Database,
+  stateId: string,
+  column: keyof StateText
+): string | null {
+  return findState(database, stateId)?.[column] ?? null;
+}
+
+/** A screen that reads this in place of `findState` does not render when typed text is saved. */
+export function findStateWithoutText(
+  database: Database,
+  stateId: string
+): StateWithoutText | undefined {
+  const state = findState(database, stateId);
+  return state && omit(state, ['changeNote', 'containerLabel', 'searchText']);
 }
 
 export function findStateAtPosition(

@@ -15,7 +15,7 @@ import {
   moveShot,
   type Shot
 } from '@/features/capture/shot.repository';
-import { resolveSlotConflict } from '@/features/capture/slot-conflict';
+import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import type { MergeRecord } from '@/features/states/state-merge.repository';
 import { countStates } from '@/features/states/state-order.repository';
 import { createStateFromPhoto } from '@/features/states/state-photo.service';

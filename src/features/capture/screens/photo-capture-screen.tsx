@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ProjectDirection } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
 import { LatestStateButton } from '@/features/capture/components/latest-state-button';
+import { NoteButton } from '@/features/capture/components/note-button';
 import { PhotoCamera } from '@/features/capture/components/photo-camera';
 import { SlotPicker } from '@/features/capture/components/slot-picker';
 import { useCamera } from '@/features/capture/hooks/use-camera';
@@ -42,6 +43,7 @@ export function PhotoCaptureScreen({ route }: ScreenProps<'PhotoCapture'>): Reac
           />
         )
       }
+      trailingButton={<NoteButton state={latestState} disabled={isSaving} />}
     >
       <SlotPicker session={session} isSaving={isSaving} />
     </PhotoCamera>

@@ -1,0 +1,110 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAutosave } from '@/components/hooks/use-autosave';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Stepper } from '@/components/ui/stepper';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_NOTE_LENGTH, MAX_PART_NAME_LENGTH, MAX_PART_QUANTITY } from '@/db/schema/limits';
+import type { PartRow } from '@/db/schema/state-tables';
+import { PartNameSuggestions } from '@/features/parts/components/part-name-suggestions';
+import { upsertPart } from '@/features/parts/part.repository';
+
+/** A new part has an empty name, and no row until the user types. */
+export type EditablePart = Pick<PartRow, 'id' | 'stateId' | 'name' | 'quantity' | 'note'>;
+
+/** Keeps a note or quantity that was entered without a name. */
+const FALLBACK_NAME = 'Unnamed part';
+
+interface PartEditorProps {
+  part: EditablePart;
+  /** Called for the Return key. */
+  onAddNext: () => void;
+  onDelete: () => void;
+  onDone: () => void;
+}
+
+export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProps): ReactElement {
+  const [initialName] = useState(part.name);
+  const [draft, setDraft] = useState(part);
+  const isNameBlank = draft.name.trim() === '';
+  const isEmpty = initialName === '' && isNameBlank && !draft.note?.trim() && draft.quantity === 1;
+  const { scheduleSave, flushSave } = useAutosave<EditablePart>((transaction, value) =>
+    upsertPart(transaction, { ...value, name: value.name.trim() || initialName || FALLBACK_NAME })
+  );
+
+  function changeDraft(changes: Partial<EditablePart>): void {
+    const nextDraft = { ...draft, ...changes };
+    setDraft(nextDraft);
+    scheduleSave(nextDraft);
+  }
+
+  function saveAndClose(onSaved: () => void): void {
+    if (flushSave()) {
+      (isEmpty ? onDelete : onSaved)();
+    }
+  }
+
+  const returnKeyProps = {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => saveAndClose(onAddNext),
+    onBlur: flushSave
+  } as const;
+
+  return (
+    <View className="gap-3 p-3.5">
+      <TextField
+        label="Part name"
+        placeholder="M2 screw"
+        value={draft.name}
+        error={isNameBlank && !isEmpty ? 'Enter a name' : undefined}
+        maxLength={MAX_PART_NAME_LENGTH}
+        autoFocus={initialName === ''}
+        onChangeText={name => changeDraft({ name })}
+        {...returnKeyProps}
+      />
+      {draft.name !== initialName && (
+        <PartNameSuggestions
+          partId={part.id}
+          text={draft.name}
+          onSelect={name => changeDraft({ name })}
+        />
+      )}
+      <TextField
+        label="Part note"
+        placeholder="Which way round, how tight"
+        value={draft.note ?? ''}
+        maxLength={MAX_NOTE_LENGTH}
+        onChangeText={note => changeDraft({ note })}
+        {...returnKeyProps}
+      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Stepper
+          label="Quantity"
+          value={draft.quantity}
+          min={1}
+          max={MAX_PART_QUANTITY}
+          onChange={quantity => changeDraft({ quantity })}
+        />
+        <View className="grow flex-row items-center justify-end gap-1">
+          <IconButton
+            icon={Trash}
+            label="Delete part"
+            tone="muted"
+            onPress={() => saveAndClose(onDelete)}
+          />
+          <Button
+            label="Done"
+            aria-label="Done with part"
+            variant="tonal"
+            size="small"
+            onPress={() => saveAndClose(onDone)}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

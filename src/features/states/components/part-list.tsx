@@ -1,0 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useState, type ReactElement } from 'react';
+
+import { useTransaction } from '@/components/hooks/use-transaction';
+import { Button } from '@/components/ui/button';
+import { Card, Divider } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { Text } from '@/components/ui/text';
+import { useAppServices } from '@/db/app-services';
+import { useQuery } from '@/db/use-query';
+import { PinBadges } from '@/features/markup/components/pin-badge';
+import { getLinkedPins } from '@/features/markup/markup.repository';
+import { PartEditor, type EditablePart } from '@/features/parts/components/part-editor';
+import {
+  deletePart,
+  restorePart,
+  type DeletedPart
+} from '@/features/parts/part-deletion.repository';
+import { getParts } from '@/features/parts/part.repository';
+import { clearInvalidPinLinks } from '@/features/states/slot.repository';
+
+export function PartList({ stateId }: { stateId: string }): ReactElement {
+  const { crypto } = useAppServices();
+  const runTransaction = useTransaction();
+  const storedParts = useQuery(getParts, stateId);
+  const pins = useQuery(getLinkedPins, stateId);
+  const [editedPartId, setEditedPartId] = useState<string>();
+  const [unsavedPart, setUnsavedPart] = useState<EditablePart>();
+
+  const isUnsavedPartStored = storedParts.some(part => part.id === unsavedPart?.id);
+  if (unsavedPart && (isUnsavedPartStored || unsavedPart.id !== editedPartId)) {
+    setUnsavedPart(undefined);
+  }
+  const rows = unsavedPart ? [...storedParts, unsavedPart] : storedParts;
+
+  function addPart(): void {
+    const id = crypto.createUuid();
+    setUnsavedPart({ id, stateId, name: '', quantity: 1, note: null });
+    setEditedPartId(id);
+  }
+
+  function undoDeletion(deletedPart: DeletedPart): void {
+    runTransaction(transaction => {
+      restorePart(transaction, deletedPart);
+      clearInvalidPinLinks(transaction, stateId);
+    });
+  }
+
+  function removePart(partId: string): void {
+    const { result: deletedPart } = runTransaction(transaction => deletePart(transaction, partId));
+    setEditedPartId(undefined);
+    if (deletedPart) {
+      const undoAction = { label: 'Undo', onPress: () => undoDeletion(deletedPart) };
+      showSnackbar(`${deletedPart.part.name} deleted`, undoAction);
+    }
+  }
+
+  return (
+    <Card>
+      {rows.map(part => (
+        <Fragment key={part.id}>
+          {part.id === editedPartId ? (
+            <PartEditor
+              part={part}
+              onAddNext={addPart}
+              onDelete={() => removePart(part.id)}
+              onDone={() => setEditedPartId(undefined)}
+            />
+          ) : (
+            <ListRow
+              title={part.name}
+              subtitle={part.note}
+              aria-label={`Edit ${part.quantity} × ${part.name}`}
+              accessibilityHint={part.note ?? undefined}
+              leading={<PinBadges pins={pins.filter(pin => pin.partId === part.id)} />}
+              trailing={<Text variant="bodyStrong">× {part.quantity}</Text>}
+              onPress={() => setEditedPartId(part.id)}
+            />
+          )}
+          <Divider />
+        </Fragment>
+      ))}
+      <Button
+        label="Add part"
+        icon={Plus}
+        variant="text"
+        className="justify-start px-3.5"
+        onPress={addPart}
+      />
+    </Card>
+  );
+}

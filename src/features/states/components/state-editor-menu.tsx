@@ -1,0 +1,82 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { useAsyncAction } from '@/components/hooks/use-async-action';
+import { ActionMenu } from '@/components/ui/action-menu';
+import { showMessageDialog } from '@/components/ui/dialog';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { useAppServices } from '@/db/app-services';
+import { commitDeletion } from '@/db/file-transactions';
+import { usePartMove } from '@/features/states/hooks/use-part-move';
+import { useStateDeletion } from '@/features/states/hooks/use-state-deletion';
+import { findEmptyDetailSlot, listPhotoIds, SLOT_LABELS } from '@/features/states/photo-slots';
+import { resolveSlotConflict } from '@/features/states/slot-conflict';
+import { deleteSlotPhoto } from '@/features/states/slot.repository';
+import { mergeStateIntoSlot } from '@/features/states/state-merge.repository';
+import { findStateAtPosition, type StateWithoutText } from '@/features/states/state.repository';
+
+export function StateEditorMenu({ state }: { state: StateWithoutText }): ReactElement {
+  const services = useAppServices();
+  const { id: stateId, projectId, position } = state;
+  const deleteState = useStateDeletion();
+  const moveParts = usePartMove(projectId, position);
+
+  const merge = useAsyncAction(async (slotKind: 'detail' | 'tray') => {
+    const target = findStateAtPosition(services.store.database, projectId, position - 1);
+    if (target === undefined) {
+      return;
+    }
+    if (listPhotoIds(state).length > 1) {
+      await showMessageDialog({
+        title: 'This state has other photos',
+        message: 'First remove its detail and tray photos, or make each one its own state.'
+      });
+      return;
+    }
+    const requestedSlot = slotKind === 'tray' ? 'tray' : (findEmptyDetailSlot(target) ?? 'detail2');
+    const slot = await resolveSlotConflict(target, requestedSlot);
+    if (slot === null) {
+      return;
+    }
+    await commitDeletion(services, transaction => {
+      deleteSlotPhoto(transaction, target.id, slot);
+      mergeStateIntoSlot(transaction, { stateId, targetStateId: target.id, slot });
+    });
+    showSnackbar(`Moved to ${SLOT_LABELS[slot].toLowerCase()} of state ${target.position + 1}`);
+  });
+
+  return (
+    <ActionMenu
+      label="State options"
+      actions={[
+        {
+          label: 'Use as detail of previous state',
+          icon: ScanSearch,
+          disabled: position === 0,
+          onSelect: () => merge.run('detail')
+        },
+        {
+          label: 'Use as tray of previous state',
+          icon: Inbox,
+          disabled: position === 0,
+          onSelect: () => merge.run('tray')
+        },
+        {
+          label: 'Move parts to previous state',
+          icon: ArrowUpToLine,
+          disabled: position === 0,
+          onSelect: moveParts
+        },
+        {
+          label: 'Delete state',
+          icon: Trash,
+          isDestructive: true,
+          onSelect: () => deleteState(stateId)
+        }
+      ]}
+    />
+  );
+}

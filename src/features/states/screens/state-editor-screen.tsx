@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+
+import { HeaderButton } from '@/components/ui/header-button';
+import { ScrollScreen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useAppServices } from '@/db/app-services';
+import { useQuery } from '@/db/use-query';
+import { StateDetailsForm } from '@/features/states/components/state-details-form';
+import { StateEditorMenu } from '@/features/states/components/state-editor-menu';
+import { StatePhotoSection } from '@/features/states/components/state-photo-section';
+import { countStates } from '@/features/states/state-order.repository';
+import {
+  findStateAtPosition,
+  findStateWithoutText,
+  type StateWithoutText
+} from '@/features/states/state.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+interface StateHeaderProps {
+  state: StateWithoutText;
+  onOpenState: (stateId: string) => void;
+}
+
+function StateHeader({ state, onOpenState }: StateHeaderProps): ReactElement {
+  const { database } = useAppServices().store;
+  const { projectId, position } = state;
+  const stateCount = useQuery(countStates, projectId);
+
+  function openPosition(nextPosition: number): void {
+    const nextState = findStateAtPosition(database, projectId, nextPosition);
+    if (nextState) {
+      onOpenState(nextState.id);
+    }
+  }
+
+  return (
+    <ScreenHeader title={`State ${position + 1} of ${stateCount}`}>
+      <HeaderButton
+        icon={ChevronUp}
+        label="Previous state"
+        disabled={position === 0}
+        onPress={() => openPosition(position - 1)}
+      />
+      <HeaderButton
+        icon={ChevronDown}
+        label="Next state"
+        disabled={position === stateCount - 1}
+        onPress={() => openPosition(position + 1)}
+      />
+      <StateEditorMenu state={state} />
+    </ScreenHeader>
+  );
+}
+
+export function StateEditorScreen({
+  route,
+  navigation
+}: ScreenProps<'StateEditor'>): ReactElement | null {
+  const state = useQuery(findStateWithoutText, route.params.stateId);
+  useRemoveScreenWhen(state === undefined);
+  if (state === undefined) {
+    return null;
+  }
+
+  return (
+    <ScrollScreen>
+      <StateHeader state={state} onOpenState={stateId => navigation.setParams({ stateId })} />
+      <StatePhotoSection key={state.id} state={state} />
+      <StateDetailsForm projectId={state.projectId} stateId={state.id} />
+    </ScrollScreen>
+  );
+}
