@@ -56,7 +56,11 @@ function createLayerConfig(layer, layerIndex) {
         'error',
         {
           paths: [
-            { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' }
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import lucide-react-native/icons/<name>.'
+            }
           ],
           patterns: [
             ...higherLayerPatterns,

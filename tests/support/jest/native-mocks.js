@@ -17,6 +17,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// The test renderer has no native view tags, and a sheet's scroll view needs one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // FlashList's own setup file replaces the list with an export that version 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
