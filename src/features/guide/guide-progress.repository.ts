@@ -1,10 +1,15 @@
-import { and, asc, count, desc, eq, isNull, max, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, isNull, lt, max, type SQL } from 'drizzle-orm';
 
 import type { GuideOrder, ProjectDirection } from '@/db/schema/enums';
 import { completedSteps, guideRuns } from '@/db/schema/guide-tables';
 import { projects } from '@/db/schema/project-tables';
 import { states } from '@/db/schema/state-tables';
-import { getDefaultOrder, getStepIndex, type StepSequence } from '@/features/guide/guide-order';
+import {
+  getDefaultOrder,
+  getStatePosition,
+  getStepIndex,
+  type StepSequence
+} from '@/features/guide/guide-order';
 import { countStates } from '@/features/states/state-order.repository';
 import type { Database } from '@/platform/services/database';
 
@@ -81,6 +86,26 @@ export function findGuideProgress(
     currentStateId: current?.id ?? null,
     finishedAt: current ? null : lastCompletedAt
   };
+}
+
+/** Returns the indexes of the completed steps after `stepIndex`, which adding or moving a state creates. */
+export function getCompletedIndexesAfter(
+  database: Database,
+  projectId: string,
+  order: GuideOrder,
+  stepIndex: number
+): number[] {
+  const sequence = { order, stepCount: countStates(database, projectId) };
+  const isAfter = order === 'forward' ? gt : lt;
+  const position = getStatePosition(sequence, stepIndex);
+
+  return database
+    .select({ position: states.position })
+    .from(states)
+    .innerJoin(completedSteps, eq(completedSteps.stateId, states.id))
+    .where(and(eq(states.projectId, projectId), isAfter(states.position, position)))
+    .all()
+    .map(state => getStepIndex(sequence, state.position));
 }
 
 /**

@@ -1,0 +1,123 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTransaction } from '@/components/hooks/use-transaction';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { useAppServices } from '@/db/app-services';
+import { GUIDE_ORDERS } from '@/db/schema/enums';
+import type { Photo } from '@/db/schema/project-tables';
+import { useQuery } from '@/db/use-query';
+import { FooterButton } from '@/features/guide/components/footer-button';
+import { GuidePartList } from '@/features/guide/components/guide-part-list';
+import { getStepIndex, ORDER_LABELS } from '@/features/guide/guide-order';
+import type { GuideProgress } from '@/features/guide/guide-progress.repository';
+import { startGuideRun } from '@/features/guide/guide-run.repository';
+import { getGuideParts } from '@/features/guide/guide-step.repository';
+import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
+import { formatPartLabel } from '@/features/parts/part-label';
+import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
+import { findProject } from '@/features/projects/project.repository';
+import { formatCount } from '@/lib/text';
+
+interface GuideStartViewProps {
+  progress: GuideProgress;
+  isFooterLocked: boolean;
+}
+
+export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps): ReactElement {
+  const { projectId, stepCount, runCount } = progress;
+  const { crypto } = useAppServices();
+  const runTransaction = useTransaction();
+  const [order, setOrder] = useState(progress.order);
+  const guide = { projectId, order, stepCount };
+  const project = useQuery(findProject, projectId);
+  const parts = useQuery(getGuideParts, projectId, order);
+  const firstPhoto = useStepPhoto(guide, 0);
+  const lastPhoto = useStepPhoto(guide, stepCount - 1);
+
+  function startRun(): void {
+    runTransaction(transaction =>
+      startGuideRun(transaction, { id: crypto.createUuid(), projectId, order })
+    );
+  }
+
+  const header = (
+    <View>
+      <Text role="heading" variant="title">
+        {project?.title}
+      </Text>
+      {runCount > 1 && <Text tone="muted">{`Run ${runCount} · ${progress.percent}% done`}</Text>}
+      <SegmentedControl
+        label="Order"
+        options={GUIDE_ORDERS.map(value => ({ value, label: ORDER_LABELS[value] }))}
+        value={order}
+        onChange={setOrder}
+        className="my-4"
+      />
+      <View className="flex-row gap-3">
+        <EndpointPhoto photo={firstPhoto} caption="Start" />
+        <View className="justify-center pb-6">
+          <Icon icon={ArrowRight} tone="muted" size={24} />
+        </View>
+        <EndpointPhoto photo={lastPhoto} caption={`After ${formatCount(stepCount, 'step')}`} />
+      </View>
+      <SectionHeader title={parts.length > 0 ? `Parts you will need (${parts.length})` : 'Parts'} />
+      {parts.length === 0 && (
+        <Card className="p-3.5">
+          <Text tone="muted">This project lists no parts. Match each photo in turn.</Text>
+        </Card>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      footer={
+        <FooterButton label="Start" size="large" isLocked={isFooterLocked} onPress={startRun} />
+      }
+    >
+      <ScreenHeader title="Follow guide" />
+      <GuidePartList
+        header={header}
+        parts={parts}
+        renderRow={part => (
+          <ListRow
+            title={formatPartLabel(part)}
+            subtitle={`Step ${getStepIndex(guide, part.position) + 1}`}
+            trailing={
+              part.containerLabel !== null && (
+                <Chip icon={Tag} label={part.containerLabel} className="max-w-[45%]" />
+              )
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function EndpointPhoto({ photo, caption }: { photo?: Photo; caption: string }): ReactElement {
+  return (
+    <View className="flex-1 gap-1.5">
+      {photo && (
+        <PhotoThumbnail
+          thumbnailPath={photo.thumbnailPath}
+          className="border-border aspect-4/3 w-full rounded-md border"
+        />
+      )}
+      <Text variant="small" tone="muted" className="text-center">
+        {caption}
+      </Text>
+    </View>
+  );
+}

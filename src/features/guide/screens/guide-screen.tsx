@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { useQuery } from '@/db/use-query';
+import { EmptyGuideView } from '@/features/guide/components/empty-guide-view';
+import { GuideFinishedView } from '@/features/guide/components/guide-finished-view';
+import { GuideStartView } from '@/features/guide/components/guide-start-view';
+import { GuideStepView } from '@/features/guide/components/guide-step-view';
+import { findGuideProgress } from '@/features/guide/guide-progress.repository';
+import { findFirstExistingState } from '@/features/guide/guide-step.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | null {
+  const { projectId } = route.params;
+  const progress = useQuery(findGuideProgress, projectId);
+  const [selectedStateId, setSelectedStateId] = useState(route.params.stateId);
+  const currentStateId = progress?.status === 'inProgress' ? progress.currentStateId : null;
+  if (selectedStateId === currentStateId) {
+    // Without a selection, the view advances with the run.
+    setSelectedStateId(undefined);
+  }
+  const viewedState = useQuery(findFirstExistingState, selectedStateId, currentStateId);
+  useRemoveScreenWhen(progress === undefined);
+
+  // Every view puts its main action in the same spot, where a double tap would trigger two.
+  const viewKey = viewedState?.id ?? progress?.status;
+  const [settledViewKey] = useDebounce(viewKey, DOUBLE_TAP_TIMEOUT_MS);
+
+  if (progress === undefined) {
+    return null;
+  }
+  if (progress.stepCount === 0) {
+    return <EmptyGuideView projectId={projectId} />;
+  }
+
+  const viewProps = { progress, isFooterLocked: settledViewKey !== viewKey };
+  if (viewedState) {
+    return <GuideStepView {...viewProps} state={viewedState} onViewState={setSelectedStateId} />;
+  }
+  if (progress.status === 'finished') {
+    return <GuideFinishedView {...viewProps} onViewState={setSelectedStateId} />;
+  }
+  return <GuideStartView {...viewProps} />;
+}

@@ -1,0 +1,106 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { HeaderButton } from '@/components/ui/header-button';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { TileButton } from '@/components/ui/tile-button';
+import { useAppServices } from '@/db/app-services';
+import { useQuery } from '@/db/use-query';
+import { CameraScreen } from '@/features/capture/components/camera-screen';
+import { TorchToggle } from '@/features/capture/components/header-toggle';
+import { ShutterButton } from '@/features/capture/components/shutter-button';
+import { useCamera } from '@/features/capture/hooks/use-camera';
+import { OpacitySlider } from '@/features/guide/components/opacity-slider';
+import { OverlayShotSheet } from '@/features/guide/components/overlay-shot-sheet';
+import { OverlayTarget } from '@/features/guide/components/overlay-target';
+import { useOverlayShot } from '@/features/guide/hooks/use-overlay-shot';
+import { getPreference } from '@/features/preferences/preferences';
+import { getStatePhotos } from '@/features/states/state.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): ReactElement {
+  const { stateId, slot, stepNumber } = route.params;
+  const { keyValueStorage } = useAppServices();
+  const camera = useCamera();
+  const shot = useOverlayShot(camera, stateId);
+  const photos = useQuery(getStatePhotos, stateId);
+  const photo = photos[slot];
+  const opacity = useSharedValue(getPreference(keyValueStorage, 'overlayOpacity'));
+  const [quarterTurnCount, setQuarterTurnCount] = useState(0);
+  const [isBlinking, setIsBlinking] = useState(false);
+  const [isMarkupVisible, setIsMarkupVisible] = useState(true);
+  const isReady = camera.status === 'ready';
+  useRemoveScreenWhen(photo === undefined);
+
+  function changeOpacity(value: number): void {
+    opacity.set(value);
+    setIsBlinking(false);
+  }
+
+  const controls = (
+    <>
+      <OpacitySlider onChange={changeOpacity} />
+      <View className="flex-row items-center gap-5 pb-2">
+        <ToggleButton label="Blink" icon={Eye} isOn={isBlinking} onChange={setIsBlinking} />
+        <ShutterButton disabled={!isReady || shot.isBusy} onPress={shot.takeShot} />
+        <ToggleButton
+          label="Markup"
+          icon={PenLine}
+          isOn={isMarkupVisible}
+          onChange={setIsMarkupVisible}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader title={`Overlay · Step ${stepNumber}`} hasCloseButton>
+        <TorchToggle camera={camera} />
+        <HeaderButton
+          label="Turn photo"
+          icon={RotateCw}
+          disabled={!isReady}
+          onPress={() => setQuarterTurnCount((quarterTurnCount + 1) % 4)}
+        />
+      </ScreenHeader>
+      <CameraScreen camera={camera} mode="picture" controls={controls}>
+        {photo && (
+          <OverlayTarget
+            photo={photo}
+            opacity={opacity}
+            quarterTurnCount={quarterTurnCount}
+            isBlinking={isBlinking}
+            isMarkupVisible={isMarkupVisible}
+          />
+        )}
+      </CameraScreen>
+      <OverlayShotSheet shot={shot} photos={photos} />
+    </>
+  );
+}
+
+interface ToggleButtonProps {
+  label: string;
+  icon: LucideIcon;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+function ToggleButton({ isOn, onChange, ...props }: ToggleButtonProps): ReactElement {
+  return (
+    <TileButton
+      {...props}
+      role="switch"
+      aria-checked={isOn}
+      isSelected={isOn}
+      onPress={() => onChange(!isOn)}
+    />
+  );
+}
