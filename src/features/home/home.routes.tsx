@@ -1,3 +1,4 @@
+import { AllPartsScreen } from '@/features/home/screens/all-parts-screen';
 import { ChooseCoverScreen } from '@/features/home/screens/choose-cover-screen';
 import { ProjectScreen } from '@/features/home/screens/project-screen';
 import { ProjectsScreen } from '@/features/home/screens/projects-screen';
@@ -12,5 +13,6 @@ export const homeRoutes = (
       component={ChooseCoverScreen}
       options={{ title: 'Choose cover' }}
     />
+    <RootStack.Screen name="AllParts" component={AllPartsScreen} options={{ title: 'All parts' }} />
   </RootStack.Group>
 );

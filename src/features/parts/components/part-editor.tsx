@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -91,7 +91,7 @@ export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProp
         />
         <View className="grow flex-row items-center justify-end gap-1">
           <IconButton
-            icon={Trash}
+            icon={Trash2}
             label="Delete part"
             tone="muted"
             onPress={() => saveAndClose(onDelete)}

@@ -1,7 +1,7 @@
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
@@ -72,7 +72,7 @@ export function StateEditorMenu({ state }: { state: StateWithoutText }): ReactEl
         },
         {
           label: 'Delete state',
-          icon: Trash,
+          icon: Trash2,
           isDestructive: true,
           onSelect: () => deleteState(stateId)
         }

@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Replace from 'lucide-react-native/icons/switch-camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -80,7 +80,7 @@ export function StatePhotoSection({ state }: { state: StateWithoutText }): React
           {slot !== 'primary' && (
             <TileButton
               {...toolProps}
-              icon={Trash}
+              icon={Trash2}
               label="Remove"
               onPress={() => actions.removePhoto(slot)}
             />

@@ -1,0 +1,40 @@
+import Bolt from 'lucide-react-native/icons/bolt';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyView } from '@/components/ui/status-view';
+import { useQuery } from '@/db/use-query';
+import { PartInventoryList } from '@/features/home/components/part-inventory-list';
+import { getPartGroups } from '@/features/home/part-inventory.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+
+const NO_PARTS_CONTENT = {
+  icon: Bolt,
+  title: 'No parts yet',
+  message: 'Open a state and tap Add part. Every part you list shows up here.'
+};
+
+const NO_MATCHES_CONTENT = {
+  icon: SearchX,
+  title: 'No matching parts',
+  message: 'Try another word from a part’s name, note or bag label.'
+};
+
+export function AllPartsScreen({ route }: ScreenProps<'AllParts'>): ReactElement {
+  const { projectId } = route.params;
+  const [filter, setFilter] = useState('');
+  const groups = useQuery(getPartGroups, projectId, filter);
+
+  return (
+    <Screen>
+      <SearchField label="Filter parts" onSearch={setFilter} className="mx-4 my-2" />
+      {groups.length === 0 ? (
+        <EmptyView {...(filter.trim() === '' ? NO_PARTS_CONTENT : NO_MATCHES_CONTENT)} />
+      ) : (
+        <PartInventoryList key={filter} projectId={projectId} groups={groups} />
+      )}
+    </Screen>
+  );
+}
