@@ -7,7 +7,7 @@ import { useAppServices } from '@/db/app-services';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
-import { resolveSlotConflict } from '@/features/capture/slot-conflict';
+import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import { takePicture } from '@/features/capture/take-picture';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { saveSlotPhoto } from '@/features/states/state-photo.service';
