@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { RenderFailureScreen } from '@/app/failure-screens';
@@ -11,11 +12,17 @@ import { IncomingFileListener } from '@/features/project-files/components/incomi
 import { useFocusedColorScheme } from '@/navigation/dark-screen';
 import { getNavigationTheme } from '@/navigation/navigation-theme';
 import { useScopedColorScheme } from '@/theme/color-scheme';
+import { THEME_COLORS } from '@/theme/colors';
 
 export function AppShell(): ReactElement {
   const systemColorScheme = useScopedColorScheme();
   const focusedColorScheme = useFocusedColorScheme();
   useStartupTasks();
+
+  // The native root view is visible behind screen transitions and the keyboard.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(THEME_COLORS[focusedColorScheme].background);
+  }, [focusedColorScheme]);
 
   return (
     <>

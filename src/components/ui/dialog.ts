@@ -59,6 +59,17 @@ export async function showConfirmDialog({
   return choice === true;
 }
 
+/** Asks before a form with unsaved text closes. */
+export function showDiscardDialog(): Promise<boolean> {
+  return showConfirmDialog({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true
+  });
+}
+
 export async function showMessageDialog(text: DialogText): Promise<void> {
   await showChoiceDialog({ cancelLabel: 'OK', ...text, choices: [] });
 }

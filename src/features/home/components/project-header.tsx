@@ -1,5 +1,7 @@
+import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import Film from 'lucide-react-native/icons/film';
 import Image from 'lucide-react-native/icons/image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -12,6 +14,9 @@ import type { Project } from '@/db/schema/project-tables';
 import { useProjectDeletion } from '@/features/home/hooks/use-project-deletion';
 import { ExportSheet } from '@/features/project-files/components/export-sheet';
 import { EditProjectSheet } from '@/features/projects/components/edit-project-sheet';
+import { PhotoImportSheet } from '@/features/states/components/photo-import-sheet';
+import { usePartMove } from '@/features/states/hooks/use-part-move';
+import { usePhotoImport } from '@/features/states/hooks/use-photo-import';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 interface ProjectHeaderProps {
@@ -24,6 +29,8 @@ export function ProjectHeader({ project, stateCount }: ProjectHeaderProps): Reac
   const projectId = project.id;
   const navigation = useAppNavigation();
   const requestDeletion = useProjectDeletion();
+  const photoImport = usePhotoImport(projectId);
+  const requestPartMove = usePartMove(projectId);
   const [openSheet, setOpenSheet] = useState<'details' | 'export' | null>(null);
 
   const menuActions: MenuAction[] = [
@@ -33,6 +40,13 @@ export function ProjectHeader({ project, stateCount }: ProjectHeaderProps): Reac
       icon: Image,
       disabled: stateCount === 0,
       onSelect: () => navigation.navigate('ChooseCover', { projectId })
+    },
+    { label: 'Add photos from files', icon: ImagePlus, onSelect: photoImport.pickPhotos },
+    {
+      label: 'Move parts to previous state',
+      icon: CornerLeftUp,
+      disabled: stateCount < 2,
+      onSelect: requestPartMove
     },
     {
       label: 'Source videos',
@@ -61,6 +75,7 @@ export function ProjectHeader({ project, stateCount }: ProjectHeaderProps): Reac
         isOpen={openSheet === 'export'}
         onClose={() => setOpenSheet(null)}
       />
+      <PhotoImportSheet photoImport={photoImport} />
     </>
   );
 }

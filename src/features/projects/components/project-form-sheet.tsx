@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
-import { showConfirmDialog } from '@/components/ui/dialog';
+import { showDiscardDialog } from '@/components/ui/dialog';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetFooter } from '@/components/ui/sheet-footer';
@@ -18,16 +18,6 @@ interface ProjectFormSheetProps {
   /** The sheet stays open, with its text, until its parent unmounts it. */
   onSubmit: (details: ProjectDetails) => void;
   onClose: () => void;
-}
-
-function confirmDiscard(): Promise<boolean> {
-  return showConfirmDialog({
-    title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true
-  });
 }
 
 export function ProjectFormSheet({
@@ -48,7 +38,7 @@ export function ProjectFormSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
+    if (!isDirty || (await showDiscardDialog())) {
       onClose();
     }
   }
