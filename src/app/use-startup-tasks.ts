@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 
 import { useAppServices, type AppServices } from '@/db/app-services';
 import { runStartupCleanup } from '@/db/startup-cleanup';
+import { recoverRecordings } from '@/features/recording/recovery.service';
 import { deleteExpiredExports } from '@/platform/export-cache';
 
 const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   runStartupCleanup,
-  deleteExpiredExports
+  deleteExpiredExports,
+  recoverRecordings
 ];
 
 async function runStartupTasks(services: AppServices): Promise<void> {

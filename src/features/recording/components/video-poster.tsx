@@ -1,0 +1,39 @@
+import Film from 'lucide-react-native/icons/film';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { useAppServices } from '@/db/app-services';
+import type { VideoSegment } from '@/db/schema/video-tables';
+import { createPosterLoader } from '@/features/recording/poster.service';
+import { FrameImage } from '@/features/video/components/frame-image';
+import { mergeClassNames } from '@/theme/merge-class-names';
+
+function PosterFrame({ segment }: { segment: VideoSegment }): ReactElement {
+  const services = useAppServices();
+  const [loadImage] = useState(() => createPosterLoader(services, segment));
+  const middleMs = Math.floor(segment.durationMs / 2);
+
+  return <FrameImage loadImage={loadImage} timeMs={middleMs} contentFit="cover" />;
+}
+
+interface VideoPosterProps {
+  segment: VideoSegment | undefined;
+  /** Must set the size. */
+  className: string;
+}
+
+/** Shows an icon until a frame of `segment` is decoded, and when none can be. */
+export function VideoPoster({ segment, className }: VideoPosterProps): ReactElement {
+  return (
+    <View
+      className={mergeClassNames(
+        'bg-muted items-center justify-center overflow-hidden rounded-sm',
+        className
+      )}
+    >
+      <Icon icon={Film} tone="muted" />
+      {segment && <PosterFrame key={segment.id} segment={segment} />}
+    </View>
+  );
+}

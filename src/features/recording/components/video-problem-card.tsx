@@ -1,0 +1,65 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import prettyBytes from 'pretty-bytes';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useProblemActions } from '@/features/recording/hooks/use-problem-actions';
+import { PROBLEM_MESSAGES } from '@/features/recording/problem-messages';
+import type { VideoListItem } from '@/features/recording/video-list.repository';
+import { formatVideoTitle } from '@/features/recording/video-title';
+
+/** Renders nothing for a video without a problem. */
+export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElement | null {
+  const { retry, deleteRecording } = useProblemActions(video);
+
+  if (video.problem === null) {
+    return null;
+  }
+
+  const { title, message } = PROBLEM_MESSAGES[video.problem];
+  const hasFile = video.sizeBytes > 0;
+
+  return (
+    <Card>
+      <ListRow
+        title={title}
+        subtitle={formatVideoTitle(video) + (hasFile ? ` · ${prettyBytes(video.sizeBytes)}` : '')}
+        className="pt-1"
+        leading={
+          <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
+            <Icon icon={VideoOff} tone="warning" />
+          </View>
+        }
+      />
+      <View className="gap-3 px-3.5 pb-3.5">
+        <Text variant="small" tone="muted">
+          {message}
+        </Text>
+        <View className="flex-row gap-2">
+          {(hasFile || video.problem === 'unsaved') && (
+            <Button
+              label="Try again"
+              variant="tonal"
+              size="small"
+              className="flex-1"
+              isBusy={retry.isRunning}
+              onPress={() => retry.run()}
+            />
+          )}
+          <Button
+            label="Delete"
+            variant="danger"
+            size="small"
+            className="flex-1"
+            onPress={deleteRecording}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

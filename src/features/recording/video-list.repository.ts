@@ -1,0 +1,59 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+
+import { videoSegments, videoSources, type VideoSegment } from '@/db/schema/video-tables';
+import {
+  getVideoSourceSummaries,
+  type VideoSourceSummary
+} from '@/features/video/video-source.repository';
+import type { Database } from '@/platform/services/database';
+
+/** `unsaved`: a segment is still pending, for example because storage is full. */
+export type VideoProblem = 'unsaved' | 'unplayable' | 'partlyUnplayable';
+
+export interface VideoListItem extends VideoSourceSummary {
+  /** The first playable segment. */
+  posterSegment: VideoSegment | undefined;
+  problem: VideoProblem | null;
+}
+
+function classifyProblem(video: VideoSourceSummary): VideoProblem | null {
+  if (video.pendingSegmentCount > 0) {
+    return 'unsaved';
+  }
+  if (video.unplayableSegmentCount > 0) {
+    return video.durationMs > 0 ? 'partlyUnplayable' : 'unplayable';
+  }
+  return null;
+}
+
+export function isReviewable({ problem }: { problem: VideoProblem | null }): boolean {
+  return problem === null || problem === 'partlyUnplayable';
+}
+
+/** Returns the project's videos, newest first, in two statements. */
+export function getVideoListItems(database: Database, projectId: string): VideoListItem[] {
+  const playableSegments = database
+    .select(getTableColumns(videoSegments))
+    .from(videoSegments)
+    .innerJoin(videoSources, eq(videoSources.id, videoSegments.videoSourceId))
+    .where(and(eq(videoSources.projectId, projectId), eq(videoSegments.status, 'playable')))
+    .orderBy(videoSegments.position)
+    .all();
+  const segmentsBySourceId = groupBy(playableSegments, segment => segment.videoSourceId);
+
+  return getVideoSourceSummaries(database, projectId).map(video => ({
+    ...video,
+    posterSegment: segmentsBySourceId[video.id]?.[0],
+    problem: classifyProblem(video)
+  }));
+}
+
+export function findVideoProblem(
+  database: Database,
+  projectId: string,
+  videoSourceId: string
+): VideoProblem | null {
+  const video = getVideoSourceSummaries(database, projectId).find(({ id }) => id === videoSourceId);
+  return video === undefined ? null : classifyProblem(video);
+}
