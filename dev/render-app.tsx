@@ -6,6 +6,7 @@ import { App } from '@/app/app';
 
 import { applyBrowserPatches } from './browser-patches';
 import { usePreviewSettings } from './preview-settings';
+import { loadSampleProjects } from './samples/load-sample-projects';
 import { createPreviewServices } from './services/create-preview-services';
 import { clearStorage } from './services/origin-storage';
 import { pressVolumeKey } from './services/volume';
@@ -19,7 +20,7 @@ export async function renderApp(): Promise<void> {
   window.previewControls = {
     pressVolumeKey,
     updateSettings: settings => usePreviewSettings.setState(settings),
-    loadSampleProjects: () => Promise.reject(new Error('The sample projects are not available')),
+    loadSampleProjects: () => loadSampleProjects(services),
     resetData: clearStorage
   };
 }

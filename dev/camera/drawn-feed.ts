@@ -1,24 +1,22 @@
-import { drawRadioStage, RADIO_STAGE_COUNT } from '../drawings/radio/radio-stages';
-import { renderScene } from '../drawings/render-scene';
+import { once } from 'es-toolkit/function';
+
+import { RADIO } from '../drawings/radio/radio';
+import { renderAssemblyStages } from '../drawings/render-scene';
 import type { CameraFeed } from './camera-feed';
 
-const FRAME_SIZE = { width: 1080, height: 1440 };
+const FRAMING = { size: { width: 1080, height: 1920 }, viewport: { x: 0, y: 0, width: 860 } };
+
+const getTeardownStages = once(() => renderAssemblyStages(RADIO, FRAMING).reverse());
 
 /** Outlives each camera view, so that a teardown continues when the camera reopens. */
 let stageIndex = 0;
-let frame: HTMLCanvasElement | null = null;
 
+/** Shows a radio that loses one layer at each stage and is whole again after the last. */
 export const drawnFeed: CameraFeed = {
-  size: FRAME_SIZE,
+  size: FRAMING.size,
   isLive: false,
-  getFrame() {
-    frame ??= renderScene(FRAME_SIZE, { x: 0, y: 0, width: 900 }, context =>
-      drawRadioStage(context, stageIndex)
-    );
-    return frame;
-  },
+  getFrame: () => getTeardownStages()[stageIndex],
   advanceStage() {
-    stageIndex = (stageIndex + 1) % RADIO_STAGE_COUNT;
-    frame = null;
+    stageIndex = (stageIndex + 1) % RADIO.layers.length;
   }
 };

@@ -10,8 +10,8 @@ interface GuardFixtures {
 export const test = base.extend<GuardFixtures>({
   expectedConsoleError: [null, { option: true }],
   pageGuards: [
-    async ({ context, baseURL = '', expectedConsoleError }, runTest) => {
-      const previewHost = new URL(baseURL).host;
+    async ({ context, baseURL, expectedConsoleError }, runTest) => {
+      const previewHost = new URL(String(baseURL)).host;
       const consoleErrors: string[] = [];
       const externalUrls: string[] = [];
 

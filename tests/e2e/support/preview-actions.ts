@@ -8,10 +8,18 @@ const STARTUP_TIMEOUT_MS = 240_000;
 /** Longer than the period in which the app treats volume events as part of one press. */
 const VOLUME_PRESS_INTERVAL_MS = 800;
 
+async function waitForBundle(page: Page) {
+  const response = await page.waitForResponse(/\.bundle\?/, { timeout: STARTUP_TIMEOUT_MS });
+  if (response.status() >= 400) {
+    const errorResponse = await page.request.get(response.url(), { timeout: STARTUP_TIMEOUT_MS });
+    throw new Error(`Bundling failed: ${(await errorResponse.text()).slice(0, 1000)}`);
+  }
+}
+
 /** Rejects at once when the bundle fails to build or throws while it loads. */
 async function waitForStartup(page: Page, navigate: () => Promise<unknown>) {
   const startupError = new Promise((_, reject) => page.once('pageerror', reject));
-  const startup = navigate().then(() =>
+  const startup = Promise.all([waitForBundle(page), navigate()]).then(() =>
     page.waitForFunction(() => window.previewControls, null, { timeout: STARTUP_TIMEOUT_MS })
   );
   await Promise.race([startup, startupError]);
@@ -36,7 +44,7 @@ export async function openApp(page: Page) {
 }
 
 export async function openAppWithSamples(page: Page) {
-  await launchApp(page);
+  await openApp(page);
   await page.evaluate(() => window.previewControls?.loadSampleProjects());
   await reloadApp(page);
 }

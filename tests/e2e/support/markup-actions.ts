@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+/** Pixels from the centre of the editor's canvas, which is also the centre of the photo. */
+type CanvasOffset = [x: number, y: number];
+
+async function getPagePoint(page: Page, [x, y]: CanvasOffset): Promise<[number, number]> {
+  const canvas = page.getByTestId('markup-editor-canvas');
+  // Waits until no closing sheet covers the canvas.
+  await canvas.hover({ trial: true });
+  const box = (await canvas.boundingBox())!;
+
+  return [box.x + box.width / 2 + x, box.y + box.height / 2 + y];
+}
+
+export async function tapCanvas(page: Page, offset: CanvasOffset) {
+  await page.mouse.click(...(await getPagePoint(page, offset)));
+}
+
+export async function dragOnCanvas(page: Page, start: CanvasOffset, end: CanvasOffset) {
+  const [x, y] = await getPagePoint(page, start);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + end[0] - start[0], y + end[1] - start[1], { steps: 5 });
+  await page.mouse.up();
+}
+
+/** Opens the state editor of a state of the sample teardown, from the projects list. */
+export async function openSampleState(page: Page, stateNumber: number) {
+  await page.getByRole('button', { name: 'Portable radio', exact: true }).click();
+  await page.getByRole('button', { name: new RegExp(`^${stateNumber}\\. `) }).click();
+}
+
+export async function openMarkupEditor(page: Page) {
+  await page.getByRole('button', { name: 'Markup', exact: true }).click();
+  await page.getByTestId('markup-editor-canvas').waitFor();
+}
