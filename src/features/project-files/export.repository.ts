@@ -1,14 +1,10 @@
 import { asc, count, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 
-import { checkedParts, completedSteps, guideRuns } from '@/db/schema/guide-tables';
 import { photos } from '@/db/schema/project-tables';
 import { markup, parts, states } from '@/db/schema/state-tables';
-import type {
-  Manifest,
-  ManifestGuideRun,
-  ManifestState
-} from '@/features/project-files/manifest/manifest.schema';
+import { findGuideRunSnapshot } from '@/features/guide/guide-run.repository';
+import type { Manifest, ManifestState } from '@/features/project-files/manifest/manifest.schema';
 import { FORMAT_VERSION } from '@/features/project-files/project-file-format';
 import { findProject } from '@/features/projects/project.repository';
 import { countStates } from '@/features/states/state-order.repository';
@@ -72,30 +68,6 @@ function getManifestMarkup(database: Database, projectId: string): Manifest['mar
     .all();
 }
 
-function findManifestGuideRun(database: Database, projectId: string): ManifestGuideRun | null {
-  const run = database.select().from(guideRuns).where(eq(guideRuns.projectId, projectId)).get();
-  if (run === undefined) {
-    return null;
-  }
-  const stepRows = database
-    .select()
-    .from(completedSteps)
-    .where(eq(completedSteps.guideRunId, run.id))
-    .orderBy(asc(completedSteps.completedAt))
-    .all();
-  const partRows = database
-    .select()
-    .from(checkedParts)
-    .where(eq(checkedParts.guideRunId, run.id))
-    .all();
-  return {
-    order: run.order,
-    completedStateIds: stepRows.map(row => row.stateId),
-    checkedPartIds: partRows.map(row => row.partId),
-    runCount: run.runCount
-  };
-}
-
 export function getProjectSnapshot(database: Database, projectId: string): ProjectSnapshot {
   const project = findProject(database, projectId);
   if (project === undefined) {
@@ -127,7 +99,7 @@ export function getProjectSnapshot(database: Database, projectId: string): Proje
         ...pick(photo, ['id', 'width', 'height', 'sha256', 'bytes', 'createdAt']),
         path: `photos/${photo.id}.jpg`
       })),
-      guideRun: findManifestGuideRun(database, projectId)
+      guideRun: findGuideRunSnapshot(database, projectId) ?? null
     },
     storedPathsByPhotoId: Object.fromEntries(photoRows.map(photo => [photo.id, photo.path]))
   };

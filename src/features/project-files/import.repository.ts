@@ -1,18 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunk, uniq } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
 
-import { checkedParts, completedSteps, guideRuns } from '@/db/schema/guide-tables';
 import { photos, projects } from '@/db/schema/project-tables';
 import { markup, parts, states } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
 import type { PhotoFile } from '@/features/photos/photo-file.service';
 import { normalizeMarkup } from '@/features/project-files/manifest/manifest-markup';
-import type {
-  Manifest,
-  ManifestGuideRun,
-  ManifestPhoto
-} from '@/features/project-files/manifest/manifest.schema';
+import type { Manifest, ManifestPhoto } from '@/features/project-files/manifest/manifest.schema';
 import { createUniqueTitle } from '@/features/project-files/unique-title';
 import { createSearchText } from '@/lib/search-text';
 import type { Database } from '@/platform/services/database';
@@ -77,32 +72,4 @@ export function insertImportedProject(
   insertRows(transaction, states, stateRows);
   insertRows(transaction, parts, partRows);
   insertRows(transaction, markup, normalizeMarkup(manifest.markup));
-}
-
-export function insertImportedGuideRun(
-  transaction: Transaction,
-  {
-    completedStateIds,
-    checkedPartIds,
-    ...run
-  }: ManifestGuideRun & { id: string; projectId: string }
-): void {
-  const isStarted = completedStateIds.length > 0 || checkedPartIds.length > 0;
-  // The file has no times. Consecutive past milliseconds preserve the order of completion.
-  const startedAtMs = Date.now() - completedStateIds.length;
-  const runRow = {
-    ...run,
-    runCount: Math.max(1, run.runCount),
-    startedAt: isStarted ? new Date(startedAtMs) : null
-  };
-  const stepRows = uniq(completedStateIds).map((stateId, index) => ({
-    stateId,
-    guideRunId: run.id,
-    completedAt: new Date(startedAtMs + index)
-  }));
-  const partRows = uniq(checkedPartIds).map(partId => ({ partId, guideRunId: run.id }));
-
-  insertRows(transaction, guideRuns, [runRow]);
-  insertRows(transaction, completedSteps, stepRows);
-  insertRows(transaction, checkedParts, partRows);
 }

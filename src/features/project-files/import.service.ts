@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { AppServices } from '@/db/app-services';
 import { commitWithFiles } from '@/db/file-transactions';
+import { restoreGuideRun } from '@/features/guide/guide-run.repository';
 import {
   createPhotoPaths,
   listPhotoPaths,
@@ -11,7 +12,6 @@ import {
 import { readArchive } from '@/features/project-files/archive-reader';
 import type { ValidatedImport } from '@/features/project-files/import-validation.service';
 import {
-  insertImportedGuideRun,
   insertImportedProject,
   type ImportedPhoto
 } from '@/features/project-files/import.repository';
@@ -85,7 +85,7 @@ export async function importProject(
       insertImportedProject(transaction, manifest, importedPhotos);
       if (keepsProgress && manifest.guideRun) {
         const guideRun = { ...manifest.guideRun, id: crypto.createUuid(), projectId };
-        insertImportedGuideRun(transaction, guideRun);
+        restoreGuideRun(transaction, guideRun);
       }
     }
   });

@@ -22,8 +22,8 @@ export function formatGuideProgress({ guideRun, states }: Manifest): string | nu
   if (guideRun === null) {
     return null;
   }
-  const completedCount = new Set(guideRun.completedStateIds).size;
-  const checkedCount = new Set(guideRun.checkedPartIds).size;
+  const completedCount = guideRun.completedStateIds.length;
+  const checkedCount = guideRun.checkedPartIds.length;
   const facts = [
     completedCount > 0 && `${completedCount} of ${formatCount(states.length, 'step')} done`,
     checkedCount > 0 && `${formatCount(checkedCount, 'part')} checked`,

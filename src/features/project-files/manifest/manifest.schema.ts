@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { GUIDE_ORDERS, MARKUP_COLORS, MARKUP_KINDS, PROJECT_DIRECTIONS } from '@/db/schema/enums';
@@ -75,9 +76,12 @@ const photoSchema = z.object({
 
 const guideRunSchema = z.object({
   order: z.enum(GUIDE_ORDERS),
-  completedStateIds: z.array(idSchema),
-  checkedPartIds: z.array(idSchema),
-  runCount: z.int32().min(0)
+  completedStateIds: z.array(idSchema).overwrite(uniq),
+  checkedPartIds: z.array(idSchema).overwrite(uniq),
+  runCount: z
+    .int32()
+    .min(0)
+    .overwrite(runCount => Math.max(1, runCount))
 });
 
 /** Validates each field alone. `verifyReferences` validates the relations between them. */
@@ -98,4 +102,3 @@ export type Manifest = z.output<typeof manifestSchema>;
 export type ManifestState = z.output<typeof stateSchema>;
 export type ManifestMark = z.output<typeof markSchema>;
 export type ManifestPhoto = z.output<typeof photoSchema>;
-export type ManifestGuideRun = z.output<typeof guideRunSchema>;
