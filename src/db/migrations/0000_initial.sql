@@ -182,6 +182,7 @@ CREATE TABLE `video_segments` (
 	`status` text NOT NULL,
 	`path` text NOT NULL,
 	`cache_path` text,
+	`clock_duration_ms` integer,
 	`duration_ms` integer NOT NULL,
 	`frame_rate` real,
 	`aspect_ratio` real DEFAULT 1 NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // Schema digest: 9f1737705f01
+  // Schema digest: 02a6865493f2

@@ -51,6 +51,8 @@ export const videoSegments = sqliteTable(
     path: text('path').notNull(),
     /** The camera's output, relative to the cache directory, until it is moved to `path`. */
     cachePath: text('cache_path'),
+    /** How long the recorder's clock ran; null unless the camera delivered the file whole. */
+    clockDurationMs: integer('clock_duration_ms'),
     /** This and the following measurements are meaningful once the segment is playable. */
     durationMs: integer('duration_ms').notNull(),
     /** Nominal frames per second, or null when the file does not state it. */

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import { reviewDrafts, type ReviewDraft } from '@/db/schema/video-tables';
+import { markerSuggestions, reviewDrafts, type ReviewDraft } from '@/db/schema/video-tables';
 import type { Transaction } from '@/db/transaction';
 import type { Database } from '@/platform/services/database';
 
@@ -55,4 +55,8 @@ export function updateOpenDraft(
 /** Deletes the draft with its markers and keeps its source. */
 export function deleteDraft(transaction: Transaction, draftId: string): void {
   transaction.delete(reviewDrafts).where(eq(reviewDrafts.id, draftId)).run();
+}
+
+export function deleteAllSuggestions(transaction: Transaction, draftId: string): void {
+  transaction.delete(markerSuggestions).where(eq(markerSuggestions.draftId, draftId)).run();
 }

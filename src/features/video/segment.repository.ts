@@ -1,8 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import { markFilesObsolete } from '@/db/pending-deletions';
+import { states } from '@/db/schema/state-tables';
 import { videoSegments, videoSources, type VideoSegment } from '@/db/schema/video-tables';
 import type { Transaction } from '@/db/transaction';
+import { deleteAllSuggestions, findOpenDraft } from '@/features/video/draft.repository';
 import { fitMarkersToSegment } from '@/features/video/marker.repository';
 import type { VideoMeasurements } from '@/features/video/video-probe.service';
 import { getSegments, getTimeline } from '@/features/video/video-source.repository';
@@ -15,6 +17,22 @@ function updateSourceDuration(transaction: Transaction, videoSourceId: string): 
     .set({ durationMs })
     .where(eq(videoSources.id, videoSourceId))
     .run();
+}
+
+/** A segment that is recovered late moves the segments after it along the timeline. */
+function shiftTimelineTimes(transaction: Transaction, { id, videoSourceId }: VideoSegment): void {
+  const { segments } = getTimeline(transaction, videoSourceId);
+  const [{ startMs, durationMs }] = segments.filter(segment => segment.id === id);
+  transaction
+    .update(states)
+    .set({ sourceTimeMs: sql`${states.sourceTimeMs} + ${durationMs}` })
+    .where(and(eq(states.sourceVideoId, videoSourceId), gte(states.sourceTimeMs, startMs)))
+    .run();
+
+  const draft = findOpenDraft(transaction, videoSourceId);
+  if (draft) {
+    deleteAllSuggestions(transaction, draft.id);
+  }
 }
 
 function updateSegment(
@@ -65,7 +83,7 @@ export function appendPendingSegment(
 export function updateSegmentFile(
   transaction: Transaction,
   segmentId: string,
-  file: Partial<Pick<VideoSegment, 'path' | 'cachePath' | 'bytes'>>
+  file: Partial<Pick<VideoSegment, 'path' | 'cachePath' | 'bytes' | 'clockDurationMs'>>
 ): void {
   updateSegment(transaction, segmentId, file);
 }
@@ -76,7 +94,7 @@ interface PlayableFile extends VideoMeasurements {
   startLatencyMs?: number;
 }
 
-/** Adds the segment to the timeline, then applies the snap and merge rules to its markers. */
+/** Adds the segment to the timeline, once, and applies the snap and merge rules to its markers. */
 export function markSegmentPlayable(
   transaction: Transaction,
   segmentId: string,
@@ -88,6 +106,7 @@ export function markSegmentPlayable(
     cachePath: null
   });
   updateSourceDuration(transaction, segment.videoSourceId);
+  shiftTimelineTimes(transaction, segment);
   fitMarkersToSegment(transaction, segment, startLatencyMs);
 }
 

@@ -2,8 +2,10 @@ import { commitDeletion } from '@/db/file-transactions';
 import { getState } from '@/features/states/state.repository';
 import { updateOpenDraft } from '@/features/video/draft.repository';
 import { getMarkers } from '@/features/video/marker.repository';
+import { appendPendingSegment, markSegmentPlayable } from '@/features/video/segment.repository';
 import {
   deleteVideoSource,
+  getExtractedStates,
   getVideoSourceSummaries
 } from '@/features/video/video-source.repository';
 import { createState } from '@tests/support/factories';
@@ -75,4 +77,27 @@ it('opens a new draft without markers after an extraction', () => {
 
   expect(newDraftId).not.toBe(draftId);
   expect(getMarkers(store.database, newDraftId)).toEqual([]);
+});
+
+it('keeps each state on its frame when an earlier segment is recovered late', () => {
+  const { services, store, projectId, videoSourceId } = createVideoFixture({
+    segments: [{ durationMs: 3000 }]
+  });
+  const file = { durationMs: 4000, frameRate: 30, aspectRatio: 1, bytes: 1 };
+  store.runTransaction(transaction => {
+    for (const id of ['second', 'third']) {
+      appendPendingSegment(transaction, { id, videoSourceId, path: `videos/${id}.mp4` });
+    }
+    markSegmentPlayable(transaction, 'third', file);
+  });
+  for (const sourceTimeMs of [2999, 3000]) {
+    createState(services, projectId, { sourceVideoId: videoSourceId, sourceTimeMs });
+  }
+
+  store.runTransaction(transaction => markSegmentPlayable(transaction, 'second', file));
+
+  expect(getExtractedStates(store.database, videoSourceId)).toMatchObject([
+    { timeMs: 2999 },
+    { timeMs: 7000 }
+  ]);
 });

@@ -39,7 +39,7 @@ function PausedStill({ session }: VideoSurfaceProps): ReactElement | null {
 /** Fills its parent with the whole picture at the playhead. */
 export function VideoSurface({ session }: VideoSurfaceProps): ReactElement {
   const { store } = session.player;
-  const PlayerView = useStore(store, state => state.segmentPlayer?.PlayerView);
+  const segmentPlayer = useStore(store, state => state.segmentPlayer);
   const isPaused = useStore(store, state => state.mode === 'paused');
   const isSegmentUnreadable = useStore(store, state => state.isSegmentUnreadable);
 
@@ -61,7 +61,11 @@ export function VideoSurface({ session }: VideoSurfaceProps): ReactElement {
       aria-label="Video"
       className="flex-1 items-center justify-center bg-black"
     >
-      {PlayerView ? <PlayerView style={StyleSheet.absoluteFill} /> : <Spinner size="large" />}
+      {segmentPlayer ? (
+        <segmentPlayer.PlayerView style={StyleSheet.absoluteFill} />
+      ) : (
+        <Spinner size="large" />
+      )}
       {isPaused && <PausedStill session={session} />}
     </View>
   );
