@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+
+import { Card, CardSegment } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
+import { MarkerRow } from '@/features/video-review/components/marker-row';
+import { SuggestionPanel } from '@/features/video-review/components/suggestion-panel';
+import { SuggestionRow } from '@/features/video-review/components/suggestion-row';
+import type { MarkerEditing } from '@/features/video-review/hooks/use-marker-editing';
+import type { Suggestions } from '@/features/video-review/hooks/use-suggestions';
+import type { ReviewItem } from '@/features/video-review/review-items';
+import type { VideoSession } from '@/features/video/hooks/use-video-session';
+import { useReduceMotion } from '@/theme/use-reduce-motion';
+
+function EmptyList(): ReactElement {
+  return (
+    <Card>
+      <ListRow
+        title="No markers yet"
+        subtitle="Drag along the timeline to a state and tap Add marker, or tap Suggest to find the states for you."
+        leading={<Icon icon={BookmarkPlus} tone="accent" size={24} />}
+      />
+    </Card>
+  );
+}
+
+interface ReviewListProps {
+  session: VideoSession;
+  items: ReviewItem[];
+  editing: MarkerEditing;
+  suggestions: Suggestions;
+  sharpen: boolean;
+  failedScoringTimesMs: number[];
+  footer: ReactElement | null;
+}
+
+export function ReviewList({
+  session,
+  items,
+  editing,
+  suggestions,
+  sharpen,
+  failedScoringTimesMs,
+  footer
+}: ReviewListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ReviewItem>>(null);
+  const isMotionReduced = useReduceMotion();
+  const isScanning = suggestions.scan.isRunning;
+
+  const scrollToItem = useEffectEvent((itemId: string | null) => {
+    const index = items.findIndex(item => item.id === itemId);
+    if (index >= 0) {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
+    }
+  });
+  useEffect(() => scrollToItem(editing.selectedId), [editing.selectedId]);
+
+  useEffect(() => {
+    if (isScanning) {
+      listRef.current?.scrollToTop();
+    }
+  }, [isScanning]);
+
+  function renderRow(item: ReviewItem): ReactElement {
+    return item.kind === 'marker' ? (
+      <MarkerRow
+        session={session}
+        editing={editing}
+        marker={item.marker}
+        markerNumber={item.markerNumber}
+        sharpen={sharpen}
+        hasScoringFailed={failedScoringTimesMs.includes(item.timeMs)}
+        onPress={() => editing.selectItem(item)}
+      />
+    ) : (
+      <SuggestionRow
+        session={session}
+        timeMs={item.timeMs}
+        isSelected={item.id === editing.selectedId}
+        onPress={() => editing.selectItem(item)}
+        onAccept={() => suggestions.acceptSuggestions([item.timeMs])}
+        onDismiss={() => suggestions.dismissSuggestions([item.timeMs])}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => item.id}
+      getItemType={item => item.kind}
+      renderItem={({ item, index }) => (
+        <CardSegment index={index} count={items.length}>
+          {renderRow(item)}
+        </CardSegment>
+      )}
+      // The default would scroll the panel out of view when it appears above the rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      ListHeaderComponent={<SuggestionPanel suggestions={suggestions} />}
+      ListEmptyComponent={isScanning || suggestions.emptyOutcome ? null : EmptyList}
+      ListFooterComponent={footer}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+
+import { useTransaction } from '@/components/hooks/use-transaction';
+import { announceMessage } from '@/components/ui/announcement';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { useAppServices } from '@/db/app-services';
+import type { ReviewDraft } from '@/db/schema/video-tables';
+import { getMarkerFrame } from '@/features/video-review/marker-frame';
+import type { ReviewItem } from '@/features/video-review/review-items';
+import type { VideoSession } from '@/features/video/hooks/use-video-session';
+import {
+  addMarker,
+  deleteMarker,
+  moveMarker,
+  setUsesExactFrame,
+  type TimelineMarker
+} from '@/features/video/marker.repository';
+import { formatTimestamp } from '@/features/video/time-format';
+
+export interface MarkerEditing {
+  selectedId: string | null;
+  /** Also pauses on the frame that extraction would save for `item`. */
+  selectItem: (item: ReviewItem) => void;
+  addMarkerAtPlayhead: () => void;
+  moveMarkerToPlayhead: (marker: TimelineMarker) => void;
+  deleteMarkerWithUndo: (marker: TimelineMarker) => void;
+  toggleExactFrame: (marker: TimelineMarker) => void;
+}
+
+export function useMarkerEditing(
+  { player, timeline }: VideoSession,
+  draft: ReviewDraft
+): MarkerEditing {
+  const { crypto, haptics } = useAppServices();
+  const runTransaction = useTransaction();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  function showMarkerFrame(marker: TimelineMarker): void {
+    player.seekTo(getMarkerFrame(timeline, marker, draft.sharpen).timeMs, 'paused');
+  }
+
+  function offerUndo(message: string, removedMarker: TimelineMarker): void {
+    showSnackbar(message, {
+      label: 'Undo',
+      onPress: () => runTransaction(transaction => addMarker(transaction, removedMarker))
+    });
+  }
+
+  function selectItem(item: ReviewItem): void {
+    setSelectedId(item.id);
+    if (item.kind === 'marker') {
+      showMarkerFrame(item.marker);
+    } else {
+      player.seekTo(item.timeMs, 'paused');
+    }
+  }
+
+  function addMarkerAtPlayhead(): void {
+    const marker = { id: crypto.createUuid(), draftId: draft.id, timeMs: player.getTimeMs() };
+    const { result } = runTransaction(transaction => addMarker(transaction, marker));
+    if (result === undefined) {
+      return;
+    }
+    setSelectedId(result.markerId);
+    if (result.isMerged) {
+      showSnackbar('There is already a marker here');
+    } else {
+      haptics.playHaptic('commit');
+      announceMessage(`Marker added at ${formatTimestamp(marker.timeMs)}`);
+    }
+  }
+
+  function moveMarkerToPlayhead(marker: TimelineMarker): void {
+    const timeMs = player.getTimeMs();
+    const { result } = runTransaction(transaction => moveMarker(transaction, marker, timeMs));
+    if (result === undefined) {
+      return;
+    }
+    setSelectedId(result.markerId);
+    haptics.playHaptic('commit');
+    if (result.isMerged) {
+      offerUndo('Markers merged', marker);
+    } else {
+      announceMessage(`Marker moved to ${formatTimestamp(timeMs)}`);
+    }
+  }
+
+  function deleteMarkerWithUndo(marker: TimelineMarker): void {
+    if (runTransaction(transaction => deleteMarker(transaction, marker)).isSaved) {
+      offerUndo('Marker deleted', marker);
+    }
+  }
+
+  function toggleExactFrame(marker: TimelineMarker): void {
+    const usesExactFrame = !marker.usesExactFrame;
+    if (
+      runTransaction(transaction => setUsesExactFrame(transaction, marker, usesExactFrame)).isSaved
+    ) {
+      showMarkerFrame({ ...marker, usesExactFrame });
+    }
+  }
+
+  return {
+    selectedId,
+    selectItem,
+    addMarkerAtPlayhead,
+    moveMarkerToPlayhead,
+    deleteMarkerWithUndo,
+    toggleExactFrame
+  };
+}
