@@ -2,10 +2,8 @@ import type { AppServices } from '@/db/app-services';
 import type { VideoSource } from '@/db/schema/video-tables';
 import { getPreference } from '@/features/preferences/preferences';
 
-type VideoDetails = Pick<VideoSource, 'projectId' | 'hasAudio' | 'origin'>;
-
 /** A source and its first draft. Their rows are inserted with the first segment. */
-export interface NewVideo extends VideoDetails {
+export interface NewVideo extends Pick<VideoSource, 'projectId' | 'hasAudio' | 'origin'> {
   videoSourceId: string;
   draftId: string;
   sharpen: boolean;
@@ -13,10 +11,13 @@ export interface NewVideo extends VideoDetails {
 
 export function createNewVideo(
   { crypto, keyValueStorage }: AppServices,
-  details: VideoDetails
+  projectId: string,
+  origin: VideoSource['origin']
 ): NewVideo {
   return {
-    ...details,
+    projectId,
+    origin,
+    hasAudio: false,
     videoSourceId: crypto.createUuid(),
     draftId: crypto.createUuid(),
     sharpen: getPreference(keyValueStorage, 'sharpenDefault')

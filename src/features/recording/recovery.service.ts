@@ -5,6 +5,7 @@ import type { AppServices } from '@/db/app-services';
 import type { VideoSegment } from '@/db/schema/video-tables';
 import { collectCameraVideos, getCameraMutex } from '@/features/recording/camera-files.service';
 import { findSegment, getUnverifiedSegments } from '@/features/recording/recording.repository';
+import { findVideoProblem, type VideoProblem } from '@/features/recording/video-list.repository';
 import { markSegmentPlayable, markSegmentUnplayable } from '@/features/video/segment.repository';
 import { probeVideo, type VideoMeasurements } from '@/features/video/video-probe.service';
 import { AbortError } from '@/lib/long-task';
@@ -14,7 +15,7 @@ import { assertFreeSpace } from '@/platform/free-space';
 const PROBE_ATTEMPT_COUNT = 3;
 const PROBE_RETRY_DELAY_MS = 400;
 /** A file that is shorter than its clock by more than this has lost its end, not its start. */
-const MAX_START_LATENCY_MS = 3000;
+export const MAX_START_LATENCY_MS = 3000;
 
 function calculateStartLatencyMs({ clockDurationMs }: VideoSegment, durationMs: number): number {
   const latencyMs = (clockDurationMs ?? durationMs) - durationMs;
@@ -89,4 +90,14 @@ export async function recoverRecordings(
       await verifySegment(services, segment);
     }
   }
+}
+
+/** Recovers one source and returns the problem that remains, if any. */
+export async function recoverVideo(
+  services: AppServices,
+  projectId: string,
+  videoSourceId: string
+): Promise<VideoProblem | null> {
+  await recoverRecordings(services, videoSourceId);
+  return findVideoProblem(services.store.database, projectId, videoSourceId);
 }

@@ -50,7 +50,7 @@ export async function importVideo(
   projectId: string,
   file: ExternalFile
 ): Promise<string> {
-  const newVideo = createNewVideo(services, { projectId, origin: 'imported', hasAudio: false });
+  const newVideo = createNewVideo(services, projectId, 'imported');
   const segmentId = services.crypto.createUuid();
   const extension = CONTAINER_EXTENSION.exec(file.name.toLowerCase())?.[1] ?? 'mp4';
   const path = createSegmentPath(segmentId, extension);

@@ -4,8 +4,8 @@ import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { commitDeletion } from '@/db/file-transactions';
 import { deleteSegmentsWhere } from '@/features/recording/recording.repository';
-import { recoverRecordings } from '@/features/recording/recovery.service';
-import { findVideoProblem, type VideoListItem } from '@/features/recording/video-list.repository';
+import { recoverVideo } from '@/features/recording/recovery.service';
+import type { VideoListItem } from '@/features/recording/video-list.repository';
 import { useVideoDeletion } from '@/features/video/hooks/use-video-deletion';
 
 interface ProblemActions {
@@ -19,8 +19,7 @@ export function useProblemActions(video: VideoListItem): ProblemActions {
   const videoDeletion = useVideoDeletion();
 
   const retry = useAsyncAction(async () => {
-    await recoverRecordings(services, video.id);
-    const problem = findVideoProblem(services.store.database, video.projectId, video.id);
+    const problem = await recoverVideo(services, video.projectId, video.id);
     showSnackbar(problem === null ? 'Recording saved' : 'It still won’t play');
   });
 
