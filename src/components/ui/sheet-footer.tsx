@@ -25,13 +25,21 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-export function SheetFooterHost(props: BottomSheetFooterProps): ReactElement {
+interface SheetFooterHostProps extends BottomSheetFooterProps {
+  onHeightChange: (height: number) => void;
+}
+
+export function SheetFooterHost({ onHeightChange, ...props }: SheetFooterHostProps): ReactElement {
   const hostName = useFooterHostName();
   const insets = useSafeAreaInsets();
 
   return (
     <BottomSheetFooter {...props}>
-      <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="bg-card"
+        style={{ paddingBottom: insets.bottom }}
+        onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      >
         <PortalHost name={hostName} />
       </View>
     </BottomSheetFooter>

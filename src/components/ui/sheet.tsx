@@ -1,7 +1,19 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetFooterProps
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -67,7 +79,16 @@ function SheetContent({
   const isMotionReduced = useReduceMotion();
   const isCovered = useModalRegistration();
   const hasOpenedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   useAnnouncement(title);
+
+  // A new function identity would remount the footer.
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <SheetFooterHost {...props} onHeightChange={setFooterHeight} />
+    ),
+    []
+  );
 
   function handleIndexChange(snapIndex: number): void {
     if (snapIndex >= 0 && !hasOpenedRef.current) {
@@ -113,11 +134,11 @@ function SheetContent({
             onChange={handleIndexChange}
             onClose={onClose}
             handleComponent={SheetHandle}
-            footerComponent={SheetFooterHost}
+            footerComponent={renderFooter}
             backgroundComponent={null}
             style={[styles.sheet, { backgroundColor: colors.card }]}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="min-h-12 flex-row items-center pr-1 pl-4">
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}
@@ -125,6 +146,7 @@ function SheetContent({
                 {onClose && <IconButton icon={X} label="Close" onPress={() => onClose()} />}
               </View>
               <View className="gap-4 px-4 pt-1 pb-3">{children}</View>
+              <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
