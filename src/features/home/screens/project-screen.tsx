@@ -19,6 +19,7 @@ import { usePhotoCaptureLauncher } from '@/features/home/hooks/use-photo-capture
 import { recordOpenedDate } from '@/features/home/opened-date.service';
 import { getStateSummaries } from '@/features/home/state-list.repository';
 import { findProject } from '@/features/projects/project.repository';
+import { VideoDraftCards } from '@/features/recording/components/video-draft-cards';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
@@ -67,6 +68,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
             <View className="gap-3">
               <ProjectOverview project={project} stateCount={states.length} />
               <CaptureOptions projectId={projectId} />
+              <VideoDraftCards projectId={projectId} />
             </View>
             {hasStates && <StateListHeading projectId={projectId} states={states} />}
           </View>
