@@ -88,7 +88,6 @@ export function PhotoView({
         cachePolicy={isZoomable ? 'none' : 'memory'}
         onError={handleLoadError}
         style={styles.fill}
-        testID="photo-image"
       />
     </Animated.View>
   );

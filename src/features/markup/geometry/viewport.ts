@@ -15,6 +15,10 @@ export interface PhotoLayout {
   fitted: Size;
 }
 
+export function getContainerCenter({ container }: PhotoLayout): Point {
+  return { x: container.width / 2, y: container.height / 2 };
+}
+
 export function getPhotoFrame({ container, fitted }: PhotoLayout, viewport: Viewport): PhotoFrame {
   'worklet';
   const width = fitted.width * viewport.zoom;
@@ -56,4 +60,19 @@ export function zoomViewport(
     y: (layout.container.height / 2 + viewport.y - focalPoint.y) * growth
   };
   return panViewport({ zoom, x: viewport.x, y: viewport.y }, offset, layout);
+}
+
+/** Changes the zoom and moves the pixel at `point` towards the container's centre. */
+export function centerViewport(
+  viewport: Viewport,
+  zoom: number,
+  point: Point,
+  layout: PhotoLayout
+): Viewport {
+  const scale = zoom / viewport.zoom;
+  const offset = {
+    x: (layout.container.width / 2 + viewport.x - point.x) * scale,
+    y: (layout.container.height / 2 + viewport.y - point.y) * scale
+  };
+  return panViewport({ zoom, x: 0, y: 0 }, offset, layout);
 }
