@@ -37,6 +37,13 @@ export function getParts(database: Database, stateId: string): PartRow[] {
     .all();
 }
 
+export function findPartStateId(
+  database: Database,
+  partId: string | undefined
+): string | undefined {
+  return partId && database.select().from(parts).where(eq(parts.id, partId)).get()?.stateId;
+}
+
 /** Adds a part after the state's other parts. */
 export function insertPart(
   transaction: Transaction,

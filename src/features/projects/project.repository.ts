@@ -18,11 +18,13 @@ export interface ProjectDetails {
 function createDetailColumns(
   details: ProjectDetails
 ): Pick<Project, keyof ProjectDetails | 'searchText' | 'updatedAt'> {
+  const title = details.title.trim();
+  const description = trimToNull(details.description);
   return {
-    title: details.title.trim(),
-    description: trimToNull(details.description),
+    title,
+    description,
     direction: details.direction,
-    searchText: createSearchText(details.title, details.description),
+    searchText: createSearchText(title, description),
     updatedAt: new Date()
   };
 }

@@ -10,13 +10,17 @@ import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTE_LENGTH, MAX_PART_NAME_LENGTH, MAX_PART_QUANTITY } from '@/db/schema/limits';
 import type { PartRow } from '@/db/schema/state-tables';
 import { PartNameSuggestions } from '@/features/parts/components/part-name-suggestions';
+import { deletePart } from '@/features/parts/part-deletion.repository';
 import { upsertPart } from '@/features/parts/part.repository';
 
 /** A new part has an empty name, and no row until the user types. */
 export type EditablePart = Pick<PartRow, 'id' | 'stateId' | 'name' | 'quantity' | 'note'>;
 
-/** Keeps a note or quantity that was entered without a name. */
-const FALLBACK_NAME = 'Unnamed part';
+/** Returns the name to store, or null for a new part in which nothing is entered. */
+function resolveName({ name, note, quantity }: EditablePart, initialName: string): string | null {
+  const hasOtherInput = Boolean(note?.trim()) || quantity > 1;
+  return name.trim() || initialName || (hasOtherInput ? 'Unnamed part' : null);
+}
 
 interface PartEditorProps {
   part: EditablePart;
@@ -29,11 +33,15 @@ interface PartEditorProps {
 export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProps): ReactElement {
   const [initialName] = useState(part.name);
   const [draft, setDraft] = useState(part);
-  const isNameBlank = draft.name.trim() === '';
-  const isEmpty = initialName === '' && isNameBlank && !draft.note?.trim() && draft.quantity === 1;
-  const { scheduleSave, flushSave } = useAutosave<EditablePart>((transaction, value) =>
-    upsertPart(transaction, { ...value, name: value.name.trim() || initialName || FALLBACK_NAME })
-  );
+  const { scheduleSave, flushSave } = useAutosave<EditablePart>((transaction, value) => {
+    const name = resolveName(value, initialName);
+    if (name === null) {
+      deletePart(transaction, value.id);
+    } else {
+      upsertPart(transaction, { ...value, name });
+    }
+  });
+  const isEmpty = resolveName(draft, initialName) === null;
 
   function changeDraft(changes: Partial<EditablePart>): void {
     const nextDraft = { ...draft, ...changes };
@@ -43,14 +51,14 @@ export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProp
 
   function saveAndClose(onSaved: () => void): void {
     if (flushSave()) {
-      (isEmpty ? onDelete : onSaved)();
+      onSaved();
     }
   }
 
   const returnKeyProps = {
     enterKeyHint: 'next',
     submitBehavior: 'submit',
-    onSubmitEditing: () => saveAndClose(onAddNext),
+    onSubmitEditing: () => saveAndClose(isEmpty ? onDone : onAddNext),
     onBlur: flushSave
   } as const;
 
@@ -60,7 +68,7 @@ export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProp
         label="Part name"
         placeholder="M2 screw"
         value={draft.name}
-        error={isNameBlank && !isEmpty ? 'Enter a name' : undefined}
+        error={draft.name.trim() === '' && !isEmpty ? 'Enter a name' : undefined}
         maxLength={MAX_PART_NAME_LENGTH}
         autoFocus={initialName === ''}
         onChangeText={name => changeDraft({ name })}

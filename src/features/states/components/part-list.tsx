@@ -17,7 +17,8 @@ import {
   restorePart,
   type DeletedPart
 } from '@/features/parts/part-deletion.repository';
-import { getParts } from '@/features/parts/part.repository';
+import { formatPartLabel } from '@/features/parts/part-label';
+import { findPartStateId, getParts } from '@/features/parts/part.repository';
 import { clearInvalidPinLinks } from '@/features/states/slot.repository';
 
 export function PartList({ stateId }: { stateId: string }): ReactElement {
@@ -25,19 +26,18 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
   const runTransaction = useTransaction();
   const storedParts = useQuery(getParts, stateId);
   const pins = useQuery(getLinkedPins, stateId);
-  const [editedPartId, setEditedPartId] = useState<string>();
-  const [unsavedPart, setUnsavedPart] = useState<EditablePart>();
-
-  const isUnsavedPartStored = storedParts.some(part => part.id === unsavedPart?.id);
-  if (unsavedPart && (isUnsavedPartStored || unsavedPart.id !== editedPartId)) {
-    setUnsavedPart(undefined);
-  }
-  const rows = unsavedPart ? [...storedParts, unsavedPart] : storedParts;
+  const [requestedPartId, setRequestedPartId] = useState<string>();
+  // "Move parts to previous state" can move a part whose editor is open.
+  const ownerStateId = useQuery(findPartStateId, requestedPartId) ?? stateId;
+  const editedPartId = ownerStateId === stateId ? requestedPartId : undefined;
+  const isEditedPartStored = storedParts.some(part => part.id === editedPartId);
+  const rows: EditablePart[] =
+    editedPartId === undefined || isEditedPartStored
+      ? storedParts
+      : [...storedParts, { id: editedPartId, stateId, name: '', quantity: 1, note: null }];
 
   function addPart(): void {
-    const id = crypto.createUuid();
-    setUnsavedPart({ id, stateId, name: '', quantity: 1, note: null });
-    setEditedPartId(id);
+    setRequestedPartId(crypto.createUuid());
   }
 
   function undoDeletion(deletedPart: DeletedPart): void {
@@ -49,7 +49,7 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
 
   function removePart(partId: string): void {
     const { result: deletedPart } = runTransaction(transaction => deletePart(transaction, partId));
-    setEditedPartId(undefined);
+    setRequestedPartId(undefined);
     if (deletedPart) {
       const undoAction = { label: 'Undo', onPress: () => undoDeletion(deletedPart) };
       showSnackbar(`${deletedPart.part.name} deleted`, undoAction);
@@ -65,17 +65,17 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
               part={part}
               onAddNext={addPart}
               onDelete={() => removePart(part.id)}
-              onDone={() => setEditedPartId(undefined)}
+              onDone={() => setRequestedPartId(undefined)}
             />
           ) : (
             <ListRow
               title={part.name}
               subtitle={part.note}
-              aria-label={`Edit ${part.quantity} × ${part.name}`}
+              aria-label={`Edit ${formatPartLabel(part)}`}
               accessibilityHint={part.note ?? undefined}
               leading={<PinBadges pins={pins.filter(pin => pin.partId === part.id)} />}
               trailing={<Text variant="bodyStrong">× {part.quantity}</Text>}
-              onPress={() => setEditedPartId(part.id)}
+              onPress={() => setRequestedPartId(part.id)}
             />
           )}
           <Divider />
