@@ -1,0 +1,167 @@
+import { screen } from '@testing-library/react-native';
+
+import { countStates } from '@/features/states/state-order.repository';
+import { updateOpenDraft } from '@/features/video/draft.repository';
+import { createState } from '@tests/support/factories';
+import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
+import { createTestVideo } from '@tests/support/test-videos';
+import { advanceTime, pressButton } from '@tests/support/user-actions';
+import { createVideoDraft } from '@tests/support/video-factories';
+
+import { failCalls, readVideos } from './recorder-fixture';
+import { openProject, openRecordSession, recordFor } from './render-project';
+
+const DRAFT_CARD = /^Resume unfinished video review/;
+
+describe('Import video', () => {
+  it('works when the camera is denied', async () => {
+    const { app } = await openRecordSession(({ permissions, filePicker }) => {
+      permissions.statuses.camera = 'denied';
+      filePicker.queueSelection({ name: 'repair.mp4', bytes: createTestVideo() });
+    });
+    await screen.findByRole('button', { name: 'Open settings' });
+    await pressButton('Close');
+
+    await pressButton('Import video');
+    await pressButton('Choose video');
+
+    expect(app.getRoute().name).toBe('VideoReview');
+  });
+
+  it('says on iOS how to get a video from Photos into Files', async () => {
+    await openProject();
+
+    await pressButton('Import video');
+
+    expect(screen.getByText(/tap Share, then Save to Files/)).toBeOnTheScreen();
+  });
+
+  it('names a file that is not a video', async () => {
+    await openProject(({ filePicker }) =>
+      filePicker.queueSelection({ name: 'notes.mp4', bytes: Buffer.from('Not a video') })
+    );
+
+    await pressButton('Import video');
+    await pressButton('Choose video');
+
+    expect(screen.getByText(/“notes.mp4” is damaged, or is not a video/)).toBeOnTheScreen();
+  });
+});
+
+describe('draft cards', () => {
+  it('reopens a recording with its markers after a kill', async () => {
+    const { app, projectId } = await openRecordSession();
+    await recordFor(2000);
+    await pressButton('Mark');
+
+    const nextApp = await app.relaunch();
+    await nextApp.openScreen('Project', { projectId });
+    await pressButton('Resume unfinished video review, 0:02, 1 marker, Today');
+
+    expect(screen.getByRole('button', { name: 'Extract 1 state' })).toBeOnTheScreen();
+  });
+
+  it('reports an unplayable recording and deletes it on request', async () => {
+    const { app, projectId } = await openRecordSession();
+    await recordFor(2000);
+    const nextApp = await app.relaunch({ isRecordingPlayable: false });
+    await nextApp.openScreen('Project', { projectId });
+    await screen.findByText('This recording won’t play');
+
+    await pressButton('Delete');
+    await pressButton('Delete recording');
+
+    expect(readVideos(nextApp.services, projectId)).toEqual([]);
+    expect(listMediaPaths(nextApp.services)).toEqual([]);
+  });
+
+  it('deletes only the unplayable part of a recording', async () => {
+    const { app, projectId } = await openRecordSession(({ camera }) => (camera.canPause = false));
+    await recordFor(2000);
+    await pressButton('Pause');
+    await pressButton('Resume');
+    const nextApp = await app.relaunch({ isRecordingPlayable: false });
+    await nextApp.openScreen('Project', { projectId });
+    await screen.findByText('Part of a recording won’t play');
+
+    await pressButton('Delete');
+    await pressButton('Delete part');
+
+    expect(screen.getByRole('button', { name: DRAFT_CARD })).toBeOnTheScreen();
+    expect(readVideos(nextApp.services, projectId)).toMatchObject([{ problem: null }]);
+    expectConsistentStorage(nextApp.services);
+  });
+
+  it('completes an unsaved recording on Try again', async () => {
+    const { services } = await openRecordSession();
+    await recordFor(2000);
+    const removeFailure = failCalls(services, 'moveFile', Infinity);
+    await pressButton('Stop');
+    await pressButton('OK');
+    removeFailure();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: DRAFT_CARD })).toBeOnTheScreen();
+  });
+
+  it('shows three drafts and links to the rest', async () => {
+    await openProject((services, projectId) =>
+      Array.from({ length: 5 }, () => createVideoDraft(services, projectId))
+    );
+
+    expect(screen.getAllByRole('button', { name: DRAFT_CARD })).toHaveLength(3);
+    expect(screen.getByRole('button', { name: '2 more unfinished videos' })).toBeOnTheScreen();
+  });
+
+  it('releases its player after decoding the poster', async () => {
+    const { services } = await openProject(createVideoDraft);
+
+    await advanceTime(100);
+
+    expect(services.video.frameRequests).toHaveLength(1);
+    expect(services.video.openPlayers).toEqual([]);
+  });
+});
+
+describe('Source videos', () => {
+  async function openExtractedVideo() {
+    const context = await openProject((services, projectId) => {
+      const { videoSourceId, draftId } = createVideoDraft(services, projectId);
+      createState(services, projectId, { sourceVideoId: videoSourceId, sourceTimeMs: 1000 });
+      services.store.runTransaction(transaction =>
+        updateOpenDraft(transaction, draftId, { status: 'extracted' })
+      );
+    });
+    await context.app.openScreen('SourceVideos', { projectId: context.projectId });
+
+    return context;
+  }
+
+  it("lists a video's length, size and states", async () => {
+    const { readVideo } = await openExtractedVideo();
+
+    const expectedText = `1:00 · ${readVideo().sizeBytes} B · Silent 1 state extracted`;
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('deletes a video and keeps its states', async () => {
+    const { services, projectId } = await openExtractedVideo();
+
+    await pressButton(/^Delete video: Imported today/);
+    await pressButton('Delete video');
+
+    expect(screen.getByText('No videos')).toBeOnTheScreen();
+    expect(countStates(services.store.database, projectId)).toBe(1);
+    expectConsistentStorage(services);
+  });
+
+  it('reviews a video again in a new draft', async () => {
+    const { app, readVideo } = await openExtractedVideo();
+
+    await pressButton('Review again');
+
+    const params = { draftId: readVideo().openDraftId };
+    expect(app.getRoute()).toMatchObject({ name: 'VideoReview', params });
+  });
+});

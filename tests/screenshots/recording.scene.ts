@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '@tests/e2e/support/fixtures';
+import {
+  openApp,
+  pickFiles,
+  pressVolumeKey,
+  reloadApp,
+  updatePreviewSettings
+} from '@tests/e2e/support/preview-actions';
+import { createTeardown, getButton } from '@tests/e2e/video/review-actions';
+import { captureScreen } from '@tests/screenshots/support/capture-screen';
+
+const PROJECT_TITLE = 'Kitchen radio';
+
+async function simulateAppSwitch(page: Page) {
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}
+
+/** Returns a function that lets the suspended writes continue. */
+async function suspendFileWrites(page: Page) {
+  const resumeHandle = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    const { createWritable } = FileSystemFileHandle.prototype;
+    FileSystemFileHandle.prototype.createWritable = function (options) {
+      return promise.then(() => createWritable.call(this, options));
+    };
+    return resolve;
+  });
+
+  return () => resumeHandle.evaluate(resumeWrites => resumeWrites());
+}
+
+async function openSourceVideos(page: Page) {
+  await getButton(page, 'Project options').click();
+  await page.getByRole('menuitem', { name: 'Source videos' }).click();
+}
+
+test('record session, drafts and source videos', async ({ page }) => {
+  await openApp(page);
+  await createTeardown(page, PROJECT_TITLE);
+  await getButton(page, 'Record session').click();
+  await page.getByText(/Room for about/).waitFor();
+  await captureScreen(page, 'recording/idle');
+
+  await getButton(page, 'Record').click();
+  for (let markerIndex = 0; markerIndex < 3; markerIndex += 1) {
+    await pressVolumeKey(page, 'down');
+  }
+  await captureScreen(page, 'recording/recording');
+
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Resume').click({ trial: true });
+  await captureScreen(page, 'recording/paused');
+
+  await getButton(page, 'Resume').click();
+  await simulateAppSwitch(page);
+  await getButton(page, 'Resume').click({ trial: true });
+  await captureScreen(page, 'recording/interrupted');
+
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'recording/leave-dialog');
+
+  const resumeFileWrites = await suspendFileWrites(page);
+  await getButton(page, 'Stop and save').click();
+  await captureScreen(page, 'recording/saving');
+  await resumeFileWrites();
+
+  await getButton(page, 'Record session').click();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Pause').click();
+  await reloadApp(page);
+  await getButton(page, PROJECT_TITLE).click();
+  await page.getByText('This recording won’t play').waitFor();
+  await getButton(page, /^Resume unfinished/)
+    .locator('img')
+    .waitFor();
+  await captureScreen(page, 'recording/draft-cards');
+
+  await openSourceVideos(page);
+  await captureScreen(page, 'recording/source-videos');
+
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'recording/delete-unplayable');
+});
+
+test('recording and import failures', async ({ page }) => {
+  await openApp(page);
+  await createTeardown(page, PROJECT_TITLE);
+  await updatePreviewSettings(page, { isMicrophoneDenied: true });
+  await getButton(page, 'Record session').click();
+  await page.getByRole('switch', { name: 'Audio' }).click();
+  await captureScreen(page, 'recording/microphone-denied');
+
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Pause').click();
+  await simulateAppSwitch(page);
+  await getButton(page, 'Resume').click({ trial: true });
+  await updatePreviewSettings(page, { isStorageFull: true });
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'recording/low-storage');
+  await getButton(page, 'OK').click();
+  await captureScreen(page, 'recording/unsaved');
+
+  await getButton(page, 'Record session').click();
+  await captureScreen(page, 'recording/no-space');
+  await getButton(page, 'Close').click();
+  await updatePreviewSettings(page, { isStorageFull: false });
+
+  await openSourceVideos(page);
+  await getButton(page, /^Delete/).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await captureScreen(page, 'recording/source-videos-empty');
+
+  const resumeFileWrites = await suspendFileWrites(page);
+  const file = { name: 'Radio teardown.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(2e6) };
+  await pickFiles(getButton(page, 'Import video'), file);
+  await captureScreen(page, 'recording/importing');
+  await resumeFileWrites();
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'recording/not-a-video');
+});
