@@ -1,4 +1,4 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { createPicture } from '@shopify/react-native-skia';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useAppServices } from '@/db/app-services';
 import type { Markup } from '@/db/schema/state-tables';
+import { PictureCanvas } from '@/features/markup/components/picture-canvas';
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
 import { drawSelection } from '@/features/markup/drawing/draw-selection';
 import { DRAFT_MARK_ID, type MarkDrag } from '@/features/markup/editing/mark-drag';
@@ -79,9 +80,7 @@ export function EditorCanvas({ editor, controller }: EditorCanvasProps): ReactEl
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill} testID="markup-editor-canvas">
-        <Canvas pointerEvents="none" style={StyleSheet.absoluteFill}>
-          <Picture picture={picture} />
-        </Canvas>
+        <PictureCanvas picture={picture} />
       </View>
     </GestureDetector>
   );

@@ -1,9 +1,9 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { createPicture } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Markup } from '@/db/schema/state-tables';
+import { PictureCanvas } from '@/features/markup/components/picture-canvas';
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
 import {
   getPhotoFrame,
@@ -31,9 +31,5 @@ export function MarkupCanvas({
     return createPicture(canvas => drawMarkup(canvas, marks, frame, highlightedPartId));
   });
 
-  return (
-    <Canvas pointerEvents="none" style={StyleSheet.absoluteFill} testID="markup-canvas">
-      <Picture picture={picture} />
-    </Canvas>
-  );
+  return <PictureCanvas picture={picture} />;
 }

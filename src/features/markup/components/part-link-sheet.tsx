@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { Markup, PartRow } from '@/db/schema/state-tables';
 import { NewPartForm } from '@/features/markup/components/new-part-form';
 import type { MarkupEditor, NewPart } from '@/features/markup/hooks/use-markup-editor';
+import { formatPartLabel } from '@/features/parts/part-label';
 
 interface PartLinkSheetProps {
   editor: MarkupEditor;
@@ -52,7 +53,7 @@ export function PartLinkSheet({ editor, pin, parts, onClose }: PartLinkSheetProp
           {parts.map(part => (
             <Fragment key={part.id}>
               <PartOption
-                title={`${part.quantity} × ${part.name}`}
+                title={formatPartLabel(part)}
                 subtitle={part.note}
                 isSelected={part.id === pin.partId}
                 onPress={() => linkToPart(part.id)}
