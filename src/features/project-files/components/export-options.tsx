@@ -36,7 +36,7 @@ export function ExportOptions({ projectId, onExport, onPrint }: ExportOptionsPro
         <OptionCard
           icon={FileArchive}
           title="Project file"
-          description={`Opens in Putback on another phone\n${formatFileSummary(summary)}`}
+          description={`Opens in Putback on any phone\n${formatFileSummary(summary)}`}
           isSelected={isProjectFile}
           onPress={() => setFormat('projectFile')}
         />
@@ -44,7 +44,9 @@ export function ExportOptions({ projectId, onExport, onPrint }: ExportOptionsPro
           icon={Printer}
           title="Printable guide"
           description={
-            hasSteps ? 'A PDF anyone can read, with a parts sheet' : 'Add a state to print a guide'
+            hasSteps
+              ? 'A PDF that anyone can read\nEvery step and a parts sheet'
+              : 'Add a state to print a guide'
           }
           isSelected={!isProjectFile}
           disabled={!hasSteps}

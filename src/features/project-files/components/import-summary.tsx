@@ -31,18 +31,30 @@ export function ImportSummary({ validatedImport, importTask }: ImportSummaryProp
   const [keepsProgress, setKeepsProgress] = useState(true);
   useAnnouncement(`${title} is ready to import`);
 
-  const footer = importTask.isRunning ? (
-    <TaskProgressView
-      label="Adding the project"
-      progress={importTask.progress}
-      onCancel={importTask.cancel}
-    />
-  ) : (
-    <Button label="Confirm" onPress={() => importTask.run(validatedImport, keepsProgress)} />
-  );
+  if (importTask.isRunning) {
+    return (
+      <ScrollScreen
+        className="pt-2"
+        footer={
+          <TaskProgressView
+            label="Adding the project"
+            progress={importTask.progress}
+            onCancel={importTask.cancel}
+          />
+        }
+      >
+        <ImportPreviewCard validatedImport={validatedImport} />
+      </ScrollScreen>
+    );
+  }
 
   return (
-    <ScrollScreen footer={footer} className="gap-4 pt-2">
+    <ScrollScreen
+      className="gap-4 pt-2"
+      footer={
+        <Button label="Confirm" onPress={() => importTask.run(validatedImport, keepsProgress)} />
+      }
+    >
       <ImportPreviewCard validatedImport={validatedImport} />
       {guideProgress !== null && (
         <Card>
@@ -50,15 +62,15 @@ export function ImportSummary({ validatedImport, importTask }: ImportSummaryProp
             label="Keep progress"
             description={guideProgress}
             value={keepsProgress}
-            disabled={importTask.isRunning}
             onChange={setKeepsProgress}
           />
         </Card>
       )}
-      <Notice icon={ShieldCheck}>
-        This file passed every check. Confirm adds it as a new project.
-      </Notice>
-      {importTitle !== title && (
+      {importTitle === title ? (
+        <Notice icon={ShieldCheck}>
+          This file passed every check. Confirm adds it as a new project.
+        </Notice>
+      ) : (
         <Notice icon={Copy}>
           You already have a project with this title, so this one will be called “{importTitle}”.
         </Notice>

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
@@ -19,7 +20,29 @@ const noteSchema = textSchema.max(MAX_NOTE_LENGTH).nullish().transform(trimToNul
 const idSchema = z.guid().toLowerCase();
 const optionalIdSchema = idSchema.nullable().default(null);
 const fractionSchema = z.number().min(0).max(1);
-const timeSchema = z.iso.datetime({ offset: true, local: true }).pipe(z.coerce.date());
+const timeSchema = z
+  .string()
+  .transform(text => parseISO(text))
+  .pipe(z.date());
+
+/** Stops at the first invalid item. `z.array` would exhaust memory listing millions of issues. */
+function createListSchema<TItem>(itemSchema: z.ZodType<TItem>): z.ZodType<TItem[]> {
+  return z.array(z.unknown()).transform((values, context) => {
+    const items: TItem[] = [];
+    for (const value of values) {
+      const result = itemSchema.safeParse(value);
+      if (!result.success) {
+        const [{ message, path }] = result.error.issues;
+        context.addIssue({ code: 'custom', message, path: [items.length, ...path] });
+        return z.NEVER;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
+}
+
+const idListSchema = createListSchema(idSchema);
 
 const projectSchema = z.object({
   id: idSchema,
@@ -37,7 +60,7 @@ const stateSchema = z.object({
   changeNote: noteSchema,
   containerLabel: textSchema.max(MAX_CONTAINER_LABEL_LENGTH).nullish().transform(trimToNull),
   primaryPhotoId: idSchema,
-  detailPhotoIds: z.array(idSchema).max(2),
+  detailPhotoIds: idListSchema.check(z.maxLength(2)),
   trayPhotoId: optionalIdSchema,
   createdAt: timeSchema
 });
@@ -76,8 +99,8 @@ const photoSchema = z.object({
 
 const guideRunSchema = z.object({
   order: z.enum(GUIDE_ORDERS),
-  completedStateIds: z.array(idSchema).overwrite(uniq),
-  checkedPartIds: z.array(idSchema).overwrite(uniq),
+  completedStateIds: idListSchema.transform(uniq),
+  checkedPartIds: idListSchema.transform(uniq),
   runCount: z
     .int32()
     .min(0)
@@ -88,10 +111,10 @@ const guideRunSchema = z.object({
 export const manifestSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   project: projectSchema,
-  states: z.array(stateSchema),
-  parts: z.array(partSchema),
-  markup: z.array(markSchema),
-  photos: z.array(photoSchema),
+  states: createListSchema(stateSchema),
+  parts: createListSchema(partSchema),
+  markup: createListSchema(markSchema),
+  photos: createListSchema(photoSchema),
   guideRun: guideRunSchema.nullable().default(null)
 });
 

@@ -49,7 +49,7 @@ export function ImportProjectScreen({
         <EmptyView
           icon={FileSearch}
           title="Checking this file"
-          message="Nothing is added to your projects until you confirm."
+          message="Nothing is added until you confirm."
         >
           <Chip label={file.name} size="medium" />
         </EmptyView>

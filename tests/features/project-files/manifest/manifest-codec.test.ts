@@ -48,6 +48,12 @@ describe('rejection', () => {
     await expectImportRejection(replaceManifest(text, 'latin1'), 'manifest-syntax');
   });
 
+  it('stops at the first of a million invalid rows', async () => {
+    const bytes = setFields({ markup: Array(1_000_000).fill({}) });
+
+    await expectImportRejection(bytes, 'manifest-schema', { fieldPath: 'markup[0].id' });
+  });
+
   it('checks the version before the schema', () =>
     expectImportRejection(replaceManifest('{"formatVersion": 2}'), 'unsupported-version'));
 
@@ -140,13 +146,16 @@ describe('normalization', () => {
     expect(run?.runCount).toBe(1);
   });
 
-  it('applies the offset of a time', async () => {
-    const bytes = setFields({ 'project.createdAt': '2027-01-09T12:00:00.000000+02:00' });
+  it.each(['2027-01-09T12:00:00.000000+02:00', '2027-01-09T12:00:00+0200', '2027-01-09 10:00Z'])(
+    'reads the time %s',
+    async time => {
+      const bytes = setFields({ 'project.createdAt': time });
 
-    const { createdAt } = await importContent(bytes);
+      const { createdAt } = await importContent(bytes);
 
-    expect(createdAt.toISOString()).toBe('2027-01-09T10:00:00.000Z');
-  });
+      expect(createdAt.toISOString()).toBe('2027-01-09T10:00:00.000Z');
+    }
+  );
 
   it('replaces the characters that SQLite cannot store', async () => {
     const { title } = await importContent(setFields({ 'project.title': '\0Radio\ud83d' }));
