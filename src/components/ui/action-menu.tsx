@@ -87,8 +87,13 @@ function MenuContent({ actions }: Pick<ActionMenuProps, 'actions'>): ReactElemen
 }
 
 function MenuItem({ label, icon, onSelect, isDestructive, disabled }: MenuAction): ReactElement {
+  // The menu must unmount before its action opens another modal.
+  function scheduleAction(): void {
+    setTimeout(() => onSelect(), 0);
+  }
+
   return (
-    <DropdownMenu.Item asChild textValue={label} disabled={disabled} onPress={() => onSelect()}>
+    <DropdownMenu.Item asChild textValue={label} disabled={disabled} onPress={scheduleAction}>
       <Touchable
         role="menuitem"
         className="active:bg-muted min-h-12 flex-row items-center gap-3 rounded-md px-3 py-2"

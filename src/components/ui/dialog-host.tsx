@@ -2,6 +2,7 @@ import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { clearDialog, useDialogStore, type DialogRequest } from '@/components/ui/dialog';
@@ -24,6 +25,7 @@ function Dialog({
   cancelLabel = 'Cancel',
   onCancel
 }: DialogRequest): ReactElement {
+  const isGuarded = useDoubleTapGuard();
   useModalRegistration();
   useAnnouncement(`${title} ${message}`);
   useEffect(() => {
@@ -54,7 +56,14 @@ function Dialog({
           </AlertDialog.Description>
           <View className="mt-3 gap-2">
             {buttons.map(button => (
-              <Button key={button.label} size="small" variant="tonal" {...button} />
+              <Button
+                key={button.label}
+                size="small"
+                variant="tonal"
+                disabled={isGuarded && button.variant === 'danger'}
+                className="opacity-100"
+                {...button}
+              />
             ))}
             <Button label={cancelLabel} size="small" variant="secondary" onPress={onCancel} />
           </View>

@@ -12,6 +12,12 @@ const FOCUSED_FIELD_MARGIN_PX = 72;
 /** The gutters of a virtualised list inside a `Screen`. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
 
+/** `LIST_CONTENT_STYLE` for a list in a `Screen` that `scrollsUnderHomeBar`. */
+export function useInsetListContentStyle(): typeof LIST_CONTENT_STYLE {
+  const insets = useSafeAreaInsets();
+  return { ...LIST_CONTENT_STYLE, paddingBottom: LIST_CONTENT_STYLE.paddingBottom + insets.bottom };
+}
+
 interface ScreenProps {
   children: ReactNode;
   /** The main actions, fixed at the bottom and kept above the keyboard. */
@@ -25,6 +31,8 @@ interface FixedScreenProps extends ScreenProps {
   isFullWidth?: boolean;
   /** Pass false when no native header keeps the content below the status bar. */
   hasHeader?: boolean;
+  /** For scrolling content without a footer, which must end with the bottom inset itself. */
+  scrollsUnderHomeBar?: boolean;
   onFooterLayout?: (event: LayoutChangeEvent) => void;
 }
 
@@ -35,6 +43,7 @@ export function Screen({
   className,
   isFullWidth = false,
   hasHeader = true,
+  scrollsUnderHomeBar = false,
   onFooterLayout
 }: FixedScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -44,7 +53,7 @@ export function Screen({
       className="bg-background flex-1"
       style={{
         paddingTop: hasHeader ? 0 : insets.top,
-        paddingBottom: insets.bottom,
+        paddingBottom: scrollsUnderHomeBar ? 0 : insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right
       }}
@@ -68,11 +77,13 @@ export function Screen({
 
 /** A screen with gutters whose content scrolls and keeps the focused field above the keyboard. */
 export function ScrollScreen({ children, footer, className }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen
       isFullWidth
+      scrollsUnderHomeBar={!footer}
       footer={footer}
       onFooterLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     >
@@ -84,6 +95,7 @@ export function ScrollScreen({ children, footer, className }: ScreenProps): Reac
         <View className={mergeClassNames(COLUMN_CLASS_NAME, 'grow px-4 pb-4', className)}>
           {children}
         </View>
+        {!footer && <View style={{ height: insets.bottom }} />}
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -35,12 +35,9 @@ export function SheetFooterHost({ onHeightChange, ...props }: SheetFooterHostPro
 
   return (
     <BottomSheetFooter {...props}>
-      <View
-        className="bg-card"
-        style={{ paddingBottom: insets.bottom }}
-        onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
-      >
+      <View className="bg-card" onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
         <PortalHost name={hostName} />
+        <View style={{ height: insets.bottom }} />
       </View>
     </BottomSheetFooter>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -30,6 +31,7 @@ export function TaskProgressView({
   className
 }: TaskProgressViewProps): ReactElement {
   const percent = calculateTaskPercent(progress);
+  const isGuarded = useDoubleTapGuard();
   useAnnouncement(label);
 
   return (
@@ -47,7 +49,13 @@ export function TaskProgressView({
       </View>
       <ProgressBar label={label} percent={percent} />
       {onCancel && (
-        <Button label="Cancel" variant="secondary" className="mt-1" onPress={() => onCancel()} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          disabled={isGuarded}
+          className="mt-1 opacity-100"
+          onPress={() => onCancel()}
+        />
       )}
     </View>
   );

@@ -60,6 +60,14 @@ it('keeps the screen awake only while the task runs', async () => {
   expect(services.keepAwake.isAwake).toBe(false);
 });
 
+it('disables Cancel when it appears, so that a double tap cannot cancel the task', async () => {
+  renderTask();
+
+  await pressButton('Start');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 it('ends a cancelled task without an error message', async () => {
   renderTask();
   await pressButton('Start');

@@ -34,6 +34,12 @@ it.each([
   expect(onResult).toHaveBeenCalledWith(expected);
 });
 
+it('disables a destructive button when it appears, so that a double tap cannot confirm it', () => {
+  openDialog(() => showConfirmDialog({ ...CONFIRMATION, isDestructive: true }));
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
 it('resolves a choice with the chosen value', async () => {
   const choices = [
     { value: 'detail', label: 'Detail' },

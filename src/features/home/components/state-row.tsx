@@ -5,7 +5,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Images from 'lucide-react-native/icons/images';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { CardSegment } from '@/components/ui/card';
@@ -23,7 +23,7 @@ import { formatDuration } from '@/features/video/time-format';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const DRAG_DELAY_MS = 250;
+const DRAG_DELAY_MS = 400;
 
 interface StateChip {
   icon: LucideIcon;
@@ -90,16 +90,12 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
         aria-valuetext={chips.map(chip => chip.accessibleLabel).join(', ')}
         accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runMoveAction}
-        className="flex-row items-center py-2.5 pr-3 pl-1.5"
+        className="flex-row items-center py-2.5 pr-3 pl-7.5"
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={startDrag}
         onPress={() => navigation.navigate('StateEditor', { stateId: state.id })}
       >
-        <Icon icon={GripVertical} tone="muted" size={18} />
-        <PhotoThumbnail
-          thumbnailPath={state.thumbnailPath}
-          className="mr-3 ml-1.5 h-16 w-16 rounded-sm"
-        />
+        <PhotoThumbnail thumbnailPath={state.thumbnailPath} className="mr-3 h-16 w-16 rounded-sm" />
         <View className="min-h-16 flex-1 gap-2 pt-1">
           <View className="flex-row gap-2 pr-9">
             <Text tone="muted">{state.position + 1}</Text>
@@ -119,6 +115,15 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
           </View>
         </View>
       </Touchable>
+      {/* A shortcut for the long press. Screen readers use the row's move actions. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="absolute top-0 bottom-0 left-0 w-7.5 items-center justify-center"
+        onPressIn={startDrag}
+      >
+        <Icon icon={GripVertical} tone="muted" size={18} />
+      </Pressable>
       <View className="absolute top-0 right-0">
         <StateMenu {...menuProps} />
       </View>

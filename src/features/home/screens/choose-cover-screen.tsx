@@ -76,9 +76,12 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
   return (
     <Screen
       footer={
-        project?.coverPhotoId && (
-          <Button label="Use default cover" variant="secondary" onPress={() => saveCover(null)} />
-        )
+        <Button
+          label="Use default cover"
+          variant="secondary"
+          disabled={!project?.coverPhotoId}
+          onPress={() => saveCover(null)}
+        />
       }
     >
       <FlashList

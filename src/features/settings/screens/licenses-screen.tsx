@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { CardSegment } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/screen';
+import { Screen, useInsetListContentStyle } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import licenses from '@/features/settings/licenses.json';
@@ -12,13 +12,14 @@ type LicensedPackage = (typeof licenses.packages)[number];
 
 export function LicensesScreen(): ReactElement {
   const [selectedPackage, setSelectedPackage] = useState<LicensedPackage | null>(null);
+  const contentStyle = useInsetListContentStyle();
 
   return (
-    <Screen>
+    <Screen scrollsUnderHomeBar>
       <FlashList
         data={licenses.packages}
         keyExtractor={({ name, version }) => `${name}@${version}`}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Text tone="muted" className="pt-1 pb-4">
             Putback is built with this open-source software.
