@@ -20,8 +20,9 @@ interface JpegSettings {
   rotationDegrees?: Rotation;
 }
 
+export const THUMBNAIL_EDGE_PX = 640;
 const PHOTO_SETTINGS: JpegSettings = { maxEdgePx: MAX_PHOTO_EDGE_PX, quality: 0.9 };
-const THUMBNAIL_SETTINGS: JpegSettings = { maxEdgePx: 640, quality: 0.8 };
+const THUMBNAIL_SETTINGS: JpegSettings = { maxEdgePx: THUMBNAIL_EDGE_PX, quality: 0.8 };
 
 export function createPhotoPaths(crypto: CryptoService): PhotoPaths {
   const fileName = `${crypto.createUuid()}.jpg`;

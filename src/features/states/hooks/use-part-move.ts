@@ -21,7 +21,7 @@ export function usePartMove(projectId: string, position?: number): () => void {
           ? [{ value: 'all', label: 'Move for all states' }]
           : [
               { value: position, label: 'Move for this state' },
-              { value: 'all', label: 'Move for all states', variant: 'tonal' }
+              { value: 'all', label: 'Move for all states' }
             ]
     });
     if (scope === null) {

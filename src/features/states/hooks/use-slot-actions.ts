@@ -28,8 +28,8 @@ export interface SlotActions {
 }
 
 const SOURCE_CHOICES = [
-  { value: 'camera', label: 'Take photo' },
-  { value: 'file', label: 'Choose from files', variant: 'tonal' }
+  { value: 'camera', label: 'Take photo', variant: 'primary' },
+  { value: 'file', label: 'Choose from files' }
 ] as const;
 
 export function useSlotActions(

@@ -1,0 +1,59 @@
+import { getGuideWording } from '@/features/guide/guide-order';
+import {
+  renderContainerLabel,
+  renderImage,
+  renderNote,
+  renderPartLabel,
+  renderPartNote,
+  renderPins
+} from '@/features/print/document/elements';
+import { html, type Html } from '@/features/print/document/html';
+import type {
+  PrintableGuide,
+  PrintablePart,
+  PrintablePhoto,
+  PrintableStep
+} from '@/features/print/document/printable-guide';
+import { SLOT_LABELS } from '@/features/states/photo-slots';
+
+function renderFigure({ slot, jpegBase64 }: PrintablePhoto): Html {
+  const caption = html`<figcaption class="muted">${SLOT_LABELS[slot]}</figcaption>`;
+  return html`<figure>${renderImage(jpegBase64)}${slot !== 'primary' && caption}</figure>`;
+}
+
+function renderPartRow(part: PrintablePart): Html {
+  return html`<tr>
+    <td class="checkbox-column"><span class="checkbox"></span></td>
+    <td>${renderPartLabel(part)} ${renderPins(part)}${renderPartNote(part)}</td>
+  </tr>`;
+}
+
+function renderStep({ project, settings, stepCount }: PrintableGuide, step: PrintableStep): Html {
+  const [primaryPhoto, ...otherPhotos] = step.photos;
+  const { partsHeading } = getGuideWording(project.direction, settings.order);
+  const partTable = html`<p class="overline">${partsHeading}</p>
+    <table>
+      ${step.parts.map(renderPartRow)}
+    </table>`;
+
+  return html`<article class="step">
+    <header>
+      <span class="checkbox"></span>
+      <h3>Step ${step.stepNumber} of ${stepCount}</h3>
+      ${renderContainerLabel(step.containerLabel)}
+    </header>
+    <div class="step-body">
+      ${renderFigure(primaryPhoto)}
+      <div class="step-text">
+        ${step.parts.length > 0 && partTable}${renderNote(step.changeNote)}
+      </div>
+    </div>
+    <div class="other-photos">${otherPhotos.map(renderFigure)}</div>
+  </article>`;
+}
+
+export function renderSteps(guide: PrintableGuide): Html {
+  return html`<section class="new-page">
+    ${guide.steps.map(step => renderStep(guide, step))}
+  </section>`;
+}

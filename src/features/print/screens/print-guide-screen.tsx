@@ -1,0 +1,103 @@
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ScrollScreen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { TaskProgressView } from '@/components/ui/task-progress-view';
+import { Text } from '@/components/ui/text';
+import { useAppServices } from '@/db/app-services';
+import { GUIDE_ORDERS } from '@/db/schema/enums';
+import type { Project } from '@/db/schema/project-tables';
+import { useQuery } from '@/db/use-query';
+import { ORDER_LABELS, type StepSequence } from '@/features/guide/guide-order';
+import { findGuideProgress } from '@/features/guide/guide-progress.repository';
+import { PagePreviews } from '@/features/print/components/page-previews';
+import { StepRangePicker } from '@/features/print/components/step-range-picker';
+import { usePdfExport } from '@/features/print/hooks/use-pdf-export';
+import { MAX_PRINTED_STEP_COUNT } from '@/features/print/print-limits';
+import {
+  getDefaultPaperName,
+  getLongestRange,
+  type PrintSettings
+} from '@/features/print/print-settings';
+import { findProject } from '@/features/projects/project.repository';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+const ORDER_OPTIONS = GUIDE_ORDERS.map(order => ({ value: order, label: ORDER_LABELS[order] }));
+const PAPER_OPTIONS = [
+  { value: 'A4', label: 'A4' },
+  { value: 'Letter', label: 'Letter' }
+] as const;
+
+function PrintForm({ project, guide }: { project: Project; guide: StepSequence }): ReactElement {
+  const { sharing } = useAppServices();
+  const [settings, setSettings] = useState<PrintSettings>(() => ({
+    order: guide.order,
+    paperName: getDefaultPaperName(new Intl.DateTimeFormat().resolvedOptions().locale),
+    ...getLongestRange(1, guide.stepCount)
+  }));
+  const { run, isRunning, progress, cancel } = usePdfExport(project, settings);
+
+  const footer = (
+    <>
+      <Button label="Share PDF" icon={Share} onPress={() => run('shareSheet')} />
+      {sharing.canSaveToDevice && (
+        <Button
+          label="Save to device"
+          icon={Download}
+          variant="secondary"
+          onPress={() => run('device')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <Text role="heading" variant="title">
+        {project.title}
+      </Text>
+      <Text tone="muted" className="mt-1 mb-4">
+        Every step with its photos and notes. If you listed parts, each gets a box to tape it into.
+      </Text>
+      <PagePreviews projectId={project.id} />
+      <SectionHeader title="Order" />
+      <SegmentedControl
+        label="Order"
+        options={ORDER_OPTIONS}
+        value={settings.order}
+        onChange={order => setSettings({ ...settings, order })}
+      />
+      <SectionHeader title="Paper" />
+      <SegmentedControl
+        label="Paper"
+        options={PAPER_OPTIONS}
+        value={settings.paperName}
+        onChange={paperName => setSettings({ ...settings, paperName })}
+      />
+      {guide.stepCount > MAX_PRINTED_STEP_COUNT && (
+        <StepRangePicker
+          stepCount={guide.stepCount}
+          range={settings}
+          onChange={range => setSettings({ ...settings, ...range })}
+        />
+      )}
+      <Sheet isOpen={isRunning} title="Printable guide">
+        <TaskProgressView label="Making the PDF" progress={progress} onCancel={cancel} />
+      </Sheet>
+    </ScrollScreen>
+  );
+}
+
+export function PrintGuideScreen({ route }: ScreenProps<'PrintGuide'>): ReactElement | null {
+  const project = useQuery(findProject, route.params.projectId);
+  const guide = useQuery(findGuideProgress, route.params.projectId);
+  useRemoveScreenWhen(project === undefined);
+
+  return project && guide ? <PrintForm project={project} guide={guide} /> : null;
+}

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { typeText } from '@tests/features/states/open-state-editor';
+import { createProjectFixture } from '@tests/features/states/state-fixtures';
+import type { ProjectOptions } from '@tests/support/factories';
+import { renderApp } from '@tests/support/render-app';
+import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
+
+async function openPrintScreen(states: ProjectOptions['states'] = 2) {
+  const { services, projectId } = createProjectFixture(states);
+  const app = await renderApp(services);
+  await app.openScreen('PrintGuide', { projectId });
+
+  return app.services;
+}
+
+async function sharePdf() {
+  await pressButton('Share PDF');
+  await advanceTime(100);
+}
+
+it('shares a PDF from the export sheet', async () => {
+  const { services } = await renderApp(createProjectFixture(2).services);
+  await pressButton('Desk radio');
+  await pressButton('Export');
+  await pressControl('radio', 'Printable guide');
+  await pressButton('Continue');
+
+  await sharePdf();
+
+  expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+});
+
+it.each([
+  ['Reverse', /Case open.*Case closed/s],
+  ['Forward', /Case closed.*Case open/s]
+])('prints the steps in %s order', async (orderName, expectedPattern) => {
+  const services = await openPrintScreen([
+    { changeNote: 'Case closed' },
+    { changeNote: 'Case open' }
+  ]);
+  await pressControl('radio', orderName);
+
+  await sharePdf();
+
+  expect(services.printing.documents[0].html).toMatch(expectedPattern);
+});
+
+it.each([
+  ['A4', 595, 842],
+  ['Letter', 612, 792]
+])('prints on %s paper', async (paperName, pageWidthPt, pageHeightPt) => {
+  const services = await openPrintScreen();
+  await pressControl('radio', paperName);
+
+  await sharePdf();
+
+  expect(services.printing.documents).toMatchObject([{ pageWidthPt, pageHeightPt }]);
+});
+
+it('limits the range of a longer guide to 200 steps', async () => {
+  await openPrintScreen(202);
+
+  typeText('Last step', '202');
+
+  expect(screen.getByLabelText('Last step')).toHaveDisplayValue('200');
+});
+
+it('prints the picked range of steps', async () => {
+  const services = await openPrintScreen(202);
+  typeText('First step', '201');
+
+  await sharePdf();
+
+  expect(services.printing.documents[0].html.match(/Step \d+ of 202/g)).toEqual([
+    'Step 201 of 202',
+    'Step 202 of 202'
+  ]);
+});
+
+it('shares nothing after Cancel', async () => {
+  const services = await openPrintScreen();
+  const { createPdf } = services.printing;
+  jest.spyOn(services.printing, 'createPdf').mockImplementationOnce(async options => {
+    await new Promise(resolve => setTimeout(resolve, 2000));
+    return createPdf(options);
+  });
+  await sharePdf();
+
+  await pressButton('Cancel');
+  await advanceTime(2000);
+
+  expect(services.sharing.sharedFiles).toEqual([]);
+});
