@@ -88,7 +88,7 @@ export function findGuideProgress(
   };
 }
 
-/** Returns the indexes of the completed steps after `stepIndex`, which adding or moving a state creates. */
+/** Completed steps follow the current one only after a state is added or moved. */
 export function getCompletedIndexesAfter(
   database: Database,
   projectId: string,

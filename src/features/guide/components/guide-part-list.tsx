@@ -16,9 +16,6 @@ export function GuidePartList({ header, parts, renderRow }: GuidePartListProps):
   return (
     <FlashList
       data={parts}
-      keyExtractor={part => part.id}
-      // The list would otherwise scroll to follow its first row when the order is reversed.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/hooks/use-double-tap-guard';
 import { useQuery } from '@/db/use-query';
 import { EmptyGuideView } from '@/features/guide/components/empty-guide-view';
 import { GuideFinishedView } from '@/features/guide/components/guide-finished-view';
@@ -10,8 +11,6 @@ import { findGuideProgress } from '@/features/guide/guide-progress.repository';
 import { findFirstExistingState } from '@/features/guide/guide-step.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | null {
   const { projectId } = route.params;
@@ -25,7 +24,7 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | nul
   const viewedState = useQuery(findFirstExistingState, selectedStateId, currentStateId);
   useRemoveScreenWhen(progress === undefined);
 
-  // Every view puts its main action in the same spot, where a double tap would trigger two.
+  // Every view puts its main action at the same position, where a double tap would trigger two.
   const viewKey = viewedState?.id ?? progress?.status;
   const [settledViewKey] = useDebounce(viewKey, DOUBLE_TAP_TIMEOUT_MS);
 
