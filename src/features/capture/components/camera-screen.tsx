@@ -41,7 +41,7 @@ export function CameraScreen({ controls, ...options }: CameraScreenProps): React
           className="absolute inset-x-0 bottom-0"
           onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
         >
-          <View className="bg-background absolute inset-0 opacity-90" />
+          <View className="bg-background absolute inset-0 opacity-80" />
           <View className="max-w-content w-full self-center px-4">{controls}</View>
         </View>
       </View>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { CardSegment } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
-import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
+import { useInsetListContentStyle } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useQuery } from '@/db/use-query';
@@ -73,6 +73,7 @@ interface PartInventoryListProps {
 }
 
 export function PartInventoryList({ projectId, groups }: PartInventoryListProps): ReactElement {
+  const contentStyle = useInsetListContentStyle();
   const progress = useQuery(findGuideProgress, projectId);
   const guide = progress?.status === 'notStarted' ? undefined : progress;
   const rows = groups.flatMap(group => group.uses.map((_, useIndex) => ({ group, useIndex })));
@@ -87,7 +88,7 @@ export function PartInventoryList({ projectId, groups }: PartInventoryListProps)
       ListHeaderComponent={<SectionHeader title={summary} className="mt-0" />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={contentStyle}
     />
   );
 }

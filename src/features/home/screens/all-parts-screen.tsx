@@ -28,7 +28,7 @@ export function AllPartsScreen({ route }: ScreenProps<'AllParts'>): ReactElement
   const groups = useQuery(getPartGroups, projectId, filter);
 
   return (
-    <Screen>
+    <Screen scrollsUnderHomeBar>
       <SearchField label="Filter parts" onSearch={setFilter} className="mx-4 my-2" />
       {groups.length === 0 ? (
         <EmptyView {...(filter.trim() === '' ? NO_PARTS_CONTENT : NO_MATCHES_CONTENT)} />

@@ -42,12 +42,9 @@ function renderStep({ project, settings, stepCount }: PrintableGuide, step: Prin
       <h3>Step ${step.stepNumber} of ${stepCount}</h3>
       ${renderContainerLabel(step.containerLabel)}
     </header>
-    <div class="step-body">
-      ${renderFigure(primaryPhoto)}
-      <div class="step-text">
-        ${step.parts.length > 0 && partTable}${renderNote(step.changeNote)}
-      </div>
-    </div>
+    ${renderFigure(primaryPhoto)}
+    <div class="step-parts">${step.parts.length > 0 && partTable}</div>
+    ${renderNote(step.changeNote)}
     <div class="other-photos">${otherPhotos.map(renderFigure)}</div>
   </article>`;
 }

@@ -35,11 +35,10 @@ tr, figure, .step, .part-box { page-break-inside: avoid; }
 .step { padding: 10pt 0 16pt; border-top: 1.5pt solid ${colors.foreground}; }
 .step header { display: flex; align-items: center; gap: 8pt; margin-bottom: 8pt; page-break-after: avoid; }
 .step h3 { flex: 1 0 auto; }
-.step-body, .other-photos { display: flex; align-items: flex-start; gap: 14pt; }
-.step-body > figure { flex: none; max-width: 56%; }
-.step-body img { max-height: 250pt; }
-.step-text { flex: 1; min-width: 0; }
-.other-photos { margin-top: 8pt; }
+.step > figure { float: left; max-width: 62%; margin: 0 14pt 8pt 0; }
+.step > figure img { max-height: 300pt; }
+.step-parts { overflow: hidden; }
+.other-photos { clear: both; display: flex; align-items: flex-start; gap: 14pt; }
 .other-photos figure { max-width: 31.5%; }
 .other-photos img { max-height: 130pt; }
 
