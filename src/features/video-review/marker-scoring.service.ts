@@ -5,7 +5,7 @@ import type { AppServices } from '@/db/app-services';
 import { UnreadableFrameError } from '@/features/video-review/unreadable-frame-error';
 import { convertToLuma } from '@/features/video/frame-analysis/luma';
 import { calculateLaplacianVariance } from '@/features/video/frame-analysis/sharpness';
-import { readRgbaFrames } from '@/features/video/frame-pixels.service';
+import { mapFramePixels } from '@/features/video/frame-pixels.service';
 import type { FrameSource } from '@/features/video/frame-source';
 import { getFrameDecodeMs } from '@/features/video/frame-times';
 import { saveMarkerScore, type TimelineMarker } from '@/features/video/marker.repository';
@@ -33,19 +33,20 @@ export async function scoreMarker(
   marker: TimelineMarker,
   signal: AbortSignal
 ): Promise<TimelineMarker> {
-  const candidates = await readRgbaFrames(files, frameSource, {
-    timesMs: listCandidateTimes(frameSource.timeline, marker.timeMs),
-    maxEdgePx: SCORING_EDGE_PX,
-    signal
-  });
+  const timesMs = listCandidateTimes(frameSource.timeline, marker.timeMs);
+  const request = { timesMs, maxEdgePx: SCORING_EDGE_PX, signal };
+  const candidates = await mapFramePixels(files, frameSource, request, frame => ({
+    deltaMs: frame.timeMs - marker.timeMs,
+    sharpness: calculateLaplacianVariance(convertToLuma(frame))
+  }));
   // `maxBy` keeps the first of equal scores, which this order makes the nearest to the marker.
-  const nearestFirst = sortBy(candidates, [frame => Math.abs(frame.timeMs - marker.timeMs)]);
-  const sharpest = maxBy(nearestFirst, frame => calculateLaplacianVariance(convertToLuma(frame)));
+  const nearestFirst = sortBy(candidates, [({ deltaMs }) => Math.abs(deltaMs)]);
+  const sharpest = maxBy(nearestFirst, candidate => candidate.sharpness);
   if (sharpest === undefined) {
     throw new UnreadableFrameError(marker.timeMs);
   }
 
-  const sharpestDeltaMs = sharpest.timeMs - marker.timeMs;
+  const sharpestDeltaMs = sharpest.deltaMs;
   store.runTransaction(transaction => saveMarkerScore(transaction, marker, sharpestDeltaMs));
   return { ...marker, sharpestDeltaMs };
 }

@@ -3,7 +3,7 @@ import type { DetectedState } from '@/features/marker-detection/detected-state';
 import { scanVideoForMarkers } from '@/features/marker-detection/marker-scan.service';
 import { getMarkedTimes, insertSuggestions } from '@/features/video-review/suggestion.repository';
 import { deleteAllSuggestions } from '@/features/video/draft.repository';
-import { readRgbaFrames } from '@/features/video/frame-pixels.service';
+import { mapFramePixels } from '@/features/video/frame-pixels.service';
 import type { FrameSource } from '@/features/video/frame-source';
 import type { TaskOptions } from '@/lib/long-task';
 
@@ -32,7 +32,7 @@ export async function scanForSuggestions(
   const { outcome, suggestions } = await scanVideoForMarkers({
     durationMs,
     readFrames: (timesMs, maxEdgePx) =>
-      readRgbaFrames(files, frameSource, { timesMs, maxEdgePx, signal }),
+      mapFramePixels(files, frameSource, { timesMs, maxEdgePx, signal }, frame => frame),
     markerTimesMs: getMarkedTimes(store.database, draftId),
     signal,
     onProgress: fraction =>

@@ -5,22 +5,23 @@ import { throwIfAborted } from '@/lib/long-task';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
 import type { FileService } from '@/platform/services/files';
 
-/** Returns the pixels of the requested frames, without those that cannot be decoded. */
-export function readRgbaFrames(
+/** Maps the pixels of each requested frame as they are read. Undecodable frames are left out. */
+export function mapFramePixels<TResult>(
   files: FileService,
   frameSource: FrameSource,
-  request: Required<FrameRequest>
-): Promise<RgbaFrame[]> {
+  request: Required<FrameRequest>,
+  mapPixels: (frame: RgbaFrame) => TResult
+): Promise<TResult[]> {
   // The pixels pass through temporary files.
   return runWithFreeSpaceCheck(files, async () => {
     const frames = await frameSource.generateFrames(request);
     try {
-      const rgbaFrames: RgbaFrame[] = [];
+      const results: TResult[] = [];
       for (const frame of frames) {
         throwIfAborted(request.signal);
-        rgbaFrames.push(await readRgbaFrame(files, frame));
+        results.push(mapPixels(await readRgbaFrame(files, frame)));
       }
-      return rgbaFrames;
+      return results;
     } finally {
       frames.forEach(frame => frame.release());
     }

@@ -1,16 +1,18 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { TaskProgressView } from '@/components/ui/task-progress-view';
 import type { ReviewDraft } from '@/db/schema/video-tables';
 import { useQuery } from '@/db/use-query';
+import { ReviewFooter } from '@/features/video-review/components/review-footer';
 import { ReviewHeader } from '@/features/video-review/components/review-header';
 import { ReviewList } from '@/features/video-review/components/review-list';
 import { useBackgroundScoring } from '@/features/video-review/hooks/use-background-scoring';
@@ -23,7 +25,6 @@ import { listReviewItems, listReviewTicks } from '@/features/video-review/review
 import { PlaybackControls } from '@/features/video/components/playback-controls';
 import type { TimelineTick } from '@/features/video/components/timeline-ticks';
 import { VideoSurface } from '@/features/video/components/video-surface';
-import { updateOpenDraft } from '@/features/video/draft.repository';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
 import { getMarkers } from '@/features/video/marker.repository';
 import { getExtractedStates } from '@/features/video/video-source.repository';
@@ -36,7 +37,7 @@ interface DraftReviewProps {
 
 export function DraftReview({ session, draft }: DraftReviewProps): ReactElement {
   const { player, frameSource, timeline } = session;
-  const runTransaction = useTransaction();
+  const [isVideoEnlarged, setIsVideoEnlarged] = useState(false);
   const markers = useQuery(getMarkers, draft.id);
   const extractedStates = useQuery(getExtractedStates, draft.videoSourceId);
   const editing = useMarkerEditing(session, draft);
@@ -47,9 +48,10 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
     frameSource,
     extraction.isRunning ? [] : markers.filter(marker => needsScore(marker, draft.sharpen))
   );
-  const { playerHeightPx, isCompact } = useReviewLayout(timeline.segments[0].aspectRatio);
+  const { playerHeightPx, canEnlargeVideo, isCompact } = useReviewLayout(
+    timeline.segments[0].aspectRatio
+  );
   const items = listReviewItems(markers, suggestions.timesMs);
-  const stateCountText = formatCount(markers.length, 'state');
 
   function selectTick(tick: TimelineTick): void {
     const item = items.find(({ id }) => id === tick.id);
@@ -65,39 +67,39 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
     void extraction.run();
   }
 
-  const sharpenSwitch = (
-    <SwitchRow
-      label="Sharpen frames"
-      description="Use the clearest frame near each marker"
-      value={draft.sharpen}
-      className={isCompact ? '-mx-3.5 mt-2' : '-mx-3.5 -my-2.5'}
-      onChange={sharpen =>
-        runTransaction(transaction => updateOpenDraft(transaction, draft.id, { sharpen }))
-      }
-    />
-  );
+  function startScan(): void {
+    setIsVideoEnlarged(false);
+    void suggestions.scan.run();
+  }
 
   return (
     <Screen
       footer={
-        <>
-          {!isCompact && sharpenSwitch}
-          <Button
-            label={markers.length === 0 ? 'Extract states' : `Extract ${stateCountText}`}
-            disabled={markers.length === 0}
-            onPress={startExtraction}
-          />
-        </>
+        <ReviewFooter
+          draft={draft}
+          markerCount={markers.length}
+          isCompact={isCompact}
+          onExtract={startExtraction}
+        />
       }
     >
       <ReviewHeader
         draftId={draft.id}
         videoSourceId={draft.videoSourceId}
         isScanning={suggestions.scan.isRunning}
-        onSuggest={suggestions.scan.run}
+        onSuggest={startScan}
       />
-      <View style={{ height: playerHeightPx }}>
+      <View style={isVideoEnlarged ? { flex: 1 } : { height: playerHeightPx }}>
         <VideoSurface session={session} />
+        {(canEnlargeVideo || isVideoEnlarged) && (
+          <IconButton
+            icon={isVideoEnlarged ? Minimize2 : Maximize2}
+            label={isVideoEnlarged ? 'Show marker list' : 'Enlarge video'}
+            variant="filled"
+            className="absolute right-4 bottom-3"
+            onPress={() => setIsVideoEnlarged(!isVideoEnlarged)}
+          />
+        )}
       </View>
       <PlaybackControls
         session={session}
@@ -113,18 +115,19 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
           onPress={editing.addMarkerAtPlayhead}
         />
       </SectionHeader>
-      <ReviewList
-        session={session}
-        items={items}
-        editing={editing}
-        suggestions={suggestions}
-        sharpen={draft.sharpen}
-        failedScoringTimesMs={failedScoringTimesMs}
-        footer={isCompact ? sharpenSwitch : null}
-      />
+      {!isVideoEnlarged && (
+        <ReviewList
+          session={session}
+          items={items}
+          editing={editing}
+          suggestions={suggestions}
+          sharpen={draft.sharpen}
+          failedScoringTimesMs={failedScoringTimesMs}
+        />
+      )}
       <Sheet
         isOpen={extraction.isRunning}
-        title={`Extracting ${stateCountText}`}
+        title={`Extracting ${formatCount(markers.length, 'state')}`}
         canSwipeToClose={false}
         onClose={extraction.cancel}
       >

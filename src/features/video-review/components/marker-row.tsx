@@ -93,7 +93,7 @@ export function MarkerRow({
     <ListRow
       aria-label={`Marker ${markerNumber}, ${timestamp}, ${description}`}
       aria-selected={isSelected}
-      title={`${markerNumber}  ${timestamp}`}
+      title={`${markerNumber}  ·  ${timestamp}`}
       subtitle={description}
       isHighlighted={isSelected}
       leading={<FrameThumbnail session={session} timeMs={decodeMs} />}

@@ -34,7 +34,6 @@ interface ReviewListProps {
   suggestions: Suggestions;
   sharpen: boolean;
   failedScoringTimesMs: number[];
-  footer: ReactElement | null;
 }
 
 export function ReviewList({
@@ -43,8 +42,7 @@ export function ReviewList({
   editing,
   suggestions,
   sharpen,
-  failedScoringTimesMs,
-  footer
+  failedScoringTimesMs
 }: ReviewListProps): ReactElement {
   const listRef = useRef<FlashListRef<ReviewItem>>(null);
   const isMotionReduced = useReduceMotion();
@@ -103,7 +101,6 @@ export function ReviewList({
       contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={<SuggestionPanel suggestions={suggestions} />}
       ListEmptyComponent={isScanning || suggestions.emptyOutcome ? null : EmptyList}
-      ListFooterComponent={footer}
     />
   );
 }

@@ -5,12 +5,14 @@ const CONTROLS_HEIGHT_PX = 370;
 const MIN_LIST_HEIGHT_PX = 96;
 const MIN_PLAYER_HEIGHT_PX = 120;
 const MAX_PLAYER_HEIGHT_FRACTION = 0.38;
+const NARROW_VIDEO_FRACTION = 0.7;
 /** Room for three rows and the Sharpen frames switch. */
 const FULL_LIST_HEIGHT_PX = 250;
 
 interface ReviewLayout {
   playerHeightPx: number;
-  /** True when the Sharpen frames switch must scroll with the list to leave room for its rows. */
+  canEnlargeVideo: boolean;
+  /** True when the footer must shrink to one row to leave room for the list. */
   isCompact: boolean;
 }
 
@@ -28,6 +30,7 @@ export function useReviewLayout(videoAspectRatio: number): ReviewLayout {
 
   return {
     playerHeightPx,
+    canEnlargeVideo: playerHeightPx * videoAspectRatio < width * NARROW_VIDEO_FRACTION,
     isCompact: availableHeightPx - playerHeightPx < FULL_LIST_HEIGHT_PX * fontScale
   };
 }

@@ -10,10 +10,10 @@ const MIN_LINE_SPACING_PX = 4;
 const MIN_BADGE_SPACING_PX = 21;
 
 const VARIANTS = {
-  solid: { line: 'bg-primary', badge: 'border-primary bg-primary', text: 'text-white' },
+  solid: { line: 'bg-accent', badge: 'border-primary bg-primary', text: 'text-white' },
   selected: { line: 'bg-accent', badge: 'border-accent bg-accent', text: 'text-background' },
   outlined: { line: 'bg-warning', badge: 'border-warning bg-background', text: 'text-warning' },
-  muted: { line: 'bg-raised', badge: 'border-raised bg-raised', text: 'text-foreground' }
+  muted: { line: 'bg-muted-foreground', badge: 'border-raised bg-raised', text: 'text-foreground' }
 };
 
 export interface TimelineTick {
