@@ -87,7 +87,7 @@ test('record session, drafts and source videos', async ({ page }) => {
   await openSourceVideos(page);
   await captureScreen(page, 'recording/source-videos');
 
-  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete: This recording won’t play').click();
   await captureScreen(page, 'recording/delete-unplayable');
 });
 
@@ -107,7 +107,7 @@ test('recording and import failures', async ({ page }) => {
   await getButton(page, 'OK').waitFor();
   await captureScreen(page, 'recording/low-storage');
   await getButton(page, 'OK').click();
-  await captureScreen(page, 'recording/unsaved');
+  await page.getByLabel(/back$/i).filter({ visible: true }).last().click();
 
   await getButton(page, 'Record session').click();
   await captureScreen(page, 'recording/no-space');

@@ -66,9 +66,8 @@ describe('draft cards', () => {
     await recordFor(2000);
     const nextApp = await app.relaunch({ isRecordingPlayable: false });
     await nextApp.openScreen('Project', { projectId });
-    await screen.findByText('This recording won’t play');
 
-    await pressButton('Delete');
+    await pressButton('Delete: This recording won’t play');
     await pressButton('Delete recording');
 
     expect(readVideos(nextApp.services, projectId)).toEqual([]);
@@ -82,9 +81,8 @@ describe('draft cards', () => {
     await pressButton('Resume');
     const nextApp = await app.relaunch({ isRecordingPlayable: false });
     await nextApp.openScreen('Project', { projectId });
-    await screen.findByText('Part of a recording won’t play');
 
-    await pressButton('Delete');
+    await pressButton('Delete: Part of a recording won’t play');
     await pressButton('Delete part');
 
     expect(screen.getByRole('button', { name: DRAFT_CARD })).toBeOnTheScreen();

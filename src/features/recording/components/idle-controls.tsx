@@ -58,7 +58,7 @@ export function IdleControls({
         {warning?.title ?? capacity}
       </Text>
       <Text variant="small" tone="muted" className="mt-0.5 text-center">
-        {warning?.hint ?? 'While you record, either volume key marks a state'}
+        {warning?.hint ?? 'Prop up your phone, then press Record'}
       </Text>
     </>
   );

@@ -34,7 +34,7 @@ export function MarkerBar({ recorder }: { recorder: Recorder }): ReactElement {
       <View aria-hidden className="h-5 justify-center">
         <View className="bg-border h-1.5 overflow-hidden rounded-full">
           <View
-            className="bg-muted-foreground h-full"
+            className="bg-muted-foreground h-full opacity-50"
             style={{ width: `${(elapsedMs * 100) / spanMs}%` }}
           />
         </View>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
@@ -29,6 +30,8 @@ export function RecordingControls({
   const status = useStore(recorder.store, state => state.status);
   const isToggleLocked = useStore(recorder.store, state => state.isToggleLocked);
   const resume = useAsyncAction(() => recorder.resumeRecording(camera.getHandle()));
+  // Mark appears where Record was.
+  const isMarkGuarded = useDoubleTapGuard();
   const isPaused = status === 'paused';
   const isSaving = status !== 'recording' && !isPaused;
 
@@ -60,7 +63,7 @@ export function RecordingControls({
         size="large"
         icon={BookmarkPlus}
         className={mergeClassNames('min-h-19 flex-1', isPaused && 'opacity-40')}
-        disabled={isSaving}
+        disabled={isSaving || isMarkGuarded}
         onPress={() => onMark()}
       />
       <Touchable

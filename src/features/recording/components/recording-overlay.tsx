@@ -66,7 +66,8 @@ export function RecordingOverlay({ recorder }: { recorder: Recorder }): ReactEle
   return (
     <>
       {status !== 'recording' && (
-        <View className="bg-overlay absolute inset-0 items-center justify-center gap-3 px-6 pb-8">
+        // On a short screen, the zoom slider and the controls cover the bottom.
+        <View className="bg-overlay absolute inset-0 items-center justify-center gap-3 px-5 pb-44">
           {isPaused ? <Icon icon={Pause} tone="warning" size={56} /> : <Spinner size="large" />}
           <Text
             variant="title"

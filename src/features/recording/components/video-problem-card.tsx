@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useProblemActions } from '@/features/recording/hooks/use-problem-actions';
@@ -29,36 +31,34 @@ export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElem
       <ListRow
         title={title}
         subtitle={formatVideoTitle(video) + (hasFile ? ` · ${prettyBytes(video.sizeBytes)}` : '')}
-        className="pt-1"
+        className="pt-1 pr-1"
         leading={
           <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
             <Icon icon={VideoOff} tone="warning" />
           </View>
+        }
+        actions={
+          <IconButton
+            icon={Trash2}
+            label={`Delete: ${title}`}
+            tone="muted"
+            onPress={deleteRecording}
+          />
         }
       />
       <View className="gap-3 px-3.5 pb-3.5">
         <Text variant="small" tone="muted">
           {message}
         </Text>
-        <View className="flex-row gap-2">
-          {(hasFile || video.problem === 'unsaved') && (
-            <Button
-              label="Try again"
-              variant="tonal"
-              size="small"
-              className="flex-1"
-              isBusy={retry.isRunning}
-              onPress={() => retry.run()}
-            />
-          )}
+        {(hasFile || video.problem === 'unsaved') && (
           <Button
-            label="Delete"
-            variant="danger"
+            label="Try again"
+            variant="tonal"
             size="small"
-            className="flex-1"
-            onPress={deleteRecording}
+            isBusy={retry.isRunning}
+            onPress={() => retry.run()}
           />
-        </View>
+        )}
       </View>
     </Card>
   );

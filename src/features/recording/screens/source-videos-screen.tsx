@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/screen';
+import { Screen, useInsetListContentStyle } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { EmptyView } from '@/components/ui/status-view';
@@ -28,13 +28,14 @@ import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
 function SourceVideoList({ videos }: { videos: VideoListItem[] }): ReactElement {
+  const contentStyle = useInsetListContentStyle();
   const totalSize = prettyBytes(sumBy(videos, video => video.sizeBytes));
 
   return (
     <FlashList
       data={videos}
       keyExtractor={video => video.id}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View>
           <Text tone="muted">
@@ -81,7 +82,7 @@ export function SourceVideosScreen({
   );
 
   return (
-    <Screen footer={isEmpty && emptyActions}>
+    <Screen scrollsUnderHomeBar={!isEmpty} footer={isEmpty && emptyActions}>
       <ScreenHeader title="Source videos" />
       {isEmpty ? (
         <EmptyView
