@@ -6,7 +6,7 @@ export const LIGHT_CONTRAST_COLOR = '#ffffff';
 interface MarkupColorStyle {
   label: string;
   fill: string;
-  /** The colour of a pin's number on `fill`. */
+  /** Contrasts with `fill`: the colour of a pin's number and of a line's outline. */
   text: string;
 }
 

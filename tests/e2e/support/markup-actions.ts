@@ -24,6 +24,26 @@ export async function dragOnCanvas(page: Page, start: CanvasOffset, end: CanvasO
   await page.mouse.up();
 }
 
+/** The first finger has begun a drag when the second lands, as in a pinch by hand. */
+export async function pinchOpenOnCanvas(page: Page) {
+  const [x, y] = await getPagePoint(page, [0, 0]);
+  const session = await page.context().newCDPSession(page);
+
+  function dispatchTouches(type: 'touchStart' | 'touchMove' | 'touchEnd', offsets: number[]) {
+    const touchPoints = offsets.map((offset, id) => ({ id, x: x + offset, y }));
+
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  await dispatchTouches('touchStart', [20]);
+  await dispatchTouches('touchMove', [-20]);
+  await dispatchTouches('touchStart', [-20, 20]);
+  for (let offset = 30; offset <= 180; offset += 10) {
+    await dispatchTouches('touchMove', [-offset, offset]);
+  }
+  await dispatchTouches('touchEnd', []);
+}
+
 /** Opens the state editor of a state of the sample teardown, from the projects list. */
 export async function openSampleState(page: Page, stateNumber: number) {
   await page.getByRole('button', { name: 'Portable radio', exact: true }).click();

@@ -1,7 +1,7 @@
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
-import { drawSelection } from '@/features/markup/drawing/draw-selection';
+import { drawHandles, drawSelectionBox } from '@/features/markup/drawing/draw-selection';
 
 import { openEditor } from './open-editor';
 
@@ -20,7 +20,7 @@ function listUncallableNames(closure: object): string[] {
 }
 
 it('draws with worklets only', () => {
-  expect(listUncallableNames({ drawMarkup, drawSelection })).toEqual([]);
+  expect(listUncallableNames({ drawMarkup, drawHandles, drawSelectionBox })).toEqual([]);
 });
 
 it.each([

@@ -8,7 +8,7 @@ import { useAppServices } from '@/db/app-services';
 import type { Markup } from '@/db/schema/state-tables';
 import { PictureCanvas } from '@/features/markup/components/picture-canvas';
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
-import { drawSelection } from '@/features/markup/drawing/draw-selection';
+import { drawHandles, drawSelectionBox } from '@/features/markup/drawing/draw-selection';
 import { DRAFT_MARK_ID, type MarkDrag } from '@/features/markup/editing/mark-drag';
 import { findTappedMark } from '@/features/markup/editing/touch-targets';
 import { getDefaultCoordinates } from '@/features/markup/geometry/mark-transform';
@@ -41,9 +41,12 @@ export function EditorCanvas({ editor, controller }: EditorCanvasProps): ReactEl
     const frame = getPhotoFrame(layout, viewport.get());
 
     return createPicture(canvas => {
+      if (selectedMark) {
+        drawSelectionBox(canvas, selectedMark, frame);
+      }
       drawMarkup(canvas, marks, frame);
       if (selectedMark) {
-        drawSelection(canvas, selectedMark, frame);
+        drawHandles(canvas, selectedMark, frame);
       }
     });
   });

@@ -38,7 +38,7 @@ export function SelectionStatus({ editor, parts }: SelectionStatusProps): ReactE
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="flex-1 pl-1"
       >
-        {selectedMark ? 'Drag to move, or use a handle to resize' : TOOL_HINTS[scene.tool]}
+        {selectedMark ? 'Drag the mark or its handles' : TOOL_HINTS[scene.tool]}
       </Text>
     );
   }

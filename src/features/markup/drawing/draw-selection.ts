@@ -13,8 +13,14 @@ const BOX_DASH_PATTERN_PX = [5, 4];
 const HANDLE_RADIUS_PX = 11;
 const HANDLE_BORDER_WIDTH_PX = 3.5;
 
-function drawSelectionBox(canvas: SkCanvas, box: Rect): void {
+/** An arrow has handles only. */
+export function drawSelectionBox(canvas: SkCanvas, mark: Markup, frame: Rect): void {
   'worklet';
+  if (mark.kind === 'arrow') {
+    return;
+  }
+  const [first, second] = getSelectionCorners(mark, frame);
+  const box = getBoundingRect(first, second);
   const paint = createPaint();
   const dashEffect = Skia.PathEffect.MakeDash(BOX_DASH_PATTERN_PX);
   canvas.drawRect(box, setStroke(paint, LIGHT_CONTRAST_COLOR, BOX_LINE_WIDTH_PX));
@@ -25,13 +31,9 @@ function drawSelectionBox(canvas: SkCanvas, box: Rect): void {
   paint.dispose();
 }
 
-/** Draws the box and the handles of the selected `mark`, at the same size at every zoom. */
-export function drawSelection(canvas: SkCanvas, mark: Markup, frame: Rect): void {
+/** Handles have the same size at every zoom. */
+export function drawHandles(canvas: SkCanvas, mark: Markup, frame: Rect): void {
   'worklet';
-  if (mark.kind !== 'arrow') {
-    const [first, second] = getSelectionCorners(mark, frame);
-    drawSelectionBox(canvas, getBoundingRect(first, second));
-  }
   const paint = createPaint();
   const innerRadius = HANDLE_RADIUS_PX - HANDLE_BORDER_WIDTH_PX;
   for (const { x, y } of getHandlePoints(mark, frame)) {

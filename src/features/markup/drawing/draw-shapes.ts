@@ -13,7 +13,7 @@ import {
 } from '@/features/markup/markup-colors';
 
 const LINE_WIDTH_UNITS = 1.1;
-const CALLOUT_LINE_WIDTH_UNITS = 0.5;
+const CALLOUT_LINE_WIDTH_UNITS = 0.7;
 const OUTLINE_WIDTH_UNITS = 0.25;
 const HALO_WIDTH_UNITS = 2.2;
 const ARROWHEAD_LENGTH_UNITS = 6;
@@ -28,7 +28,7 @@ export interface DrawingContext {
   frame: PhotoFrame;
 }
 
-/** Calls `drawLines` twice: with a wide dark stroke, then with a stroke in the mark's colour. */
+/** Calls `drawLines` twice: with a wide contrasting stroke, then in the mark's colour. */
 function drawWithOutline(
   { paint, frame }: DrawingContext,
   mark: Markup,
@@ -37,9 +37,10 @@ function drawWithOutline(
 ): void {
   'worklet';
   const unitPx = getUnitPx(frame);
-  setStroke(paint, DARK_CONTRAST_COLOR, (widthUnits + 2 * OUTLINE_WIDTH_UNITS) * unitPx);
+  const { fill, text } = MARKUP_COLOR_STYLES[mark.color];
+  setStroke(paint, text, (widthUnits + 2 * OUTLINE_WIDTH_UNITS) * unitPx);
   drawLines();
-  setStroke(paint, MARKUP_COLOR_STYLES[mark.color].fill, widthUnits * unitPx);
+  setStroke(paint, fill, widthUnits * unitPx);
   drawLines();
 }
 

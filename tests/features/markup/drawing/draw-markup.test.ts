@@ -79,10 +79,13 @@ it('draws the arrowhead at point 2 only', () => {
   expect(readColor({ x: 295, y: 523 })).toBe(BACKGROUND_COLOR);
 });
 
-it('outlines a white line in a dark colour', () => {
-  const readColor = renderMarks([buildMark({ color: 'white' })]);
+it.each([
+  ['white', DARK],
+  ['blue', WHITE]
+] as const)('outlines a %s line in %s', (color, expectedColor) => {
+  const readColor = renderMarks([buildMark({ color })]);
 
-  expect(readColor({ x: 400, y: 506 })).toBe(DARK);
+  expect(readColor({ x: 400, y: 506 })).toBe(expectedColor);
 });
 
 it('keeps the width of a line when the photo is magnified', () => {

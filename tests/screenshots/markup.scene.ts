@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '@tests/e2e/support/fixtures';
+import {
+  dragOnCanvas,
+  openMarkupEditor,
+  openSampleState,
+  tapCanvas
+} from '@tests/e2e/support/markup-actions';
+import { openAppWithSamples } from '@tests/e2e/support/preview-actions';
+import { captureScreen } from '@tests/screenshots/support/capture-screen';
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('photo viewer and markup editor', async ({ page }) => {
+  await openAppWithSamples(page);
+  await openSampleState(page, 5);
+  await clickButton(page, 'View primary photo');
+  await captureScreen(page, 'markup/viewer');
+  await clickButton(page, 'Zoom, 1×');
+  await captureScreen(page, 'markup/viewer-zoomed');
+  await clickButton(page, 'Close');
+
+  await openMarkupEditor(page);
+  await page.getByRole('radio', { name: 'Circle' }).click();
+  await page.getByRole('radio', { name: 'Orange' }).click();
+  await dragOnCanvas(page, [-150, -70], [-60, 20]);
+  await captureScreen(page, 'markup/editor');
+
+  await clickButton(page, 'Marks');
+  await clickButton(page, /^Pin 2/);
+  await captureScreen(page, 'markup/marks-sheet');
+  await clickButton(page, 'Close');
+
+  await page.getByRole('radio', { name: 'Pin' }).click();
+  await clickButton(page, 'Zoom, 1×');
+  await clickButton(page, 'Zoom, 2×');
+  await page.getByRole('button', { name: 'Zoom, 4×' }).waitFor();
+  await tapCanvas(page, [-20, 120]);
+  await tapCanvas(page, [40, 120]);
+  await captureScreen(page, 'markup/editor-zoomed');
+  await clickButton(page, 'Zoom, 4×');
+  await clickButton(page, 'Zoom, 8×');
+  await captureScreen(page, 'markup/editor-pin');
+
+  await clickButton(page, 'Linked to Ribbon cable');
+  await captureScreen(page, 'markup/part-sheet');
+  await page.getByRole('textbox', { name: 'New part' }).fill('Scr');
+  await captureScreen(page, 'markup/part-sheet-new-part');
+});
+
+test.describe('missing photo file', () => {
+  test.use({ expectedConsoleError: /404/ });
+
+  test('placeholder', async ({ page }) => {
+    await openAppWithSamples(page);
+    await page.evaluate(async () => {
+      const rootDirectory = await navigator.storage.getDirectory();
+      const documentDirectory = await rootDirectory.getDirectoryHandle('documents');
+      await documentDirectory.removeEntry('photos', { recursive: true });
+    });
+    await openSampleState(page, 5);
+    await page.getByText('This photo cannot be shown').waitFor();
+    await captureScreen(page, 'markup/photo-missing');
+    await clickButton(page, 'Markup');
+    await captureScreen(page, 'markup/editor-photo-missing');
+  });
+});
