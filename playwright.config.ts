@@ -14,7 +14,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
-    launchOptions: { executablePath: which.sync(CHROMIUM_PATH) },
+    launchOptions: {
+      executablePath: which.sync(CHROMIUM_PATH),
+      // Hinting rounds glyph widths to whole pixels, which a phone does not do.
+      args: ['--font-render-hinting=none', '--disable-lcd-text']
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 20_000,

@@ -1,5 +1,7 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
+import { restoreSampleStorage, saveSampleStorage } from '@tests/e2e/support/sample-storage';
+
 import type { VolumeKey } from '../../../dev/preview-controls';
 import type { PreviewSettings } from '../../../dev/preview-settings';
 
@@ -44,8 +46,13 @@ export async function openApp(page: Page) {
 }
 
 export async function openAppWithSamples(page: Page) {
+  if (await restoreSampleStorage(page)) {
+    await launchApp(page);
+    return;
+  }
   await openApp(page);
   await page.evaluate(() => window.previewControls?.loadSampleProjects());
+  await saveSampleStorage(page);
   await reloadApp(page);
 }
 

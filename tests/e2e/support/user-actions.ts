@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+
+/** Returns the last match, which is the one in the top sheet or dialog. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+export async function clickButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+/** Ignores the screens below the top one, which stay in the document. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).first();
+}
+
+/** Starts on the projects list and ends on the new teardown's screen. */
+export async function createProject(page: Page, title: string) {
+  await clickButton(page, 'New project');
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await clickButton(page, 'Save');
+}
