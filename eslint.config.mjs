@@ -85,7 +85,6 @@ export default defineConfig([
     'android',
     'coverage',
     'dev/dist',
-    'dev/public',
     'dist',
     'ios',
     'screenshots',
