@@ -74,7 +74,7 @@ function MenuContent({ actions }: Pick<ActionMenuProps, 'actions'>): ReactElemen
         <View className="border-border bg-card w-68 rounded-lg border p-1" style={FLOATING_SHADOW}>
           <ScrollView
             alwaysBounceVertical={false}
-            style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+            style={{ flexGrow: 0, maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
           >
             {actions.map(action => (
               <MenuItem key={action.label} {...action} />

@@ -45,7 +45,11 @@ function Dialog({
     >
       <Scrim />
       <AlertDialog.Content className="max-w-dialog border-border bg-card max-h-full w-full rounded-xl border">
-        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
+        <ScrollView
+          className="grow-0"
+          alwaysBounceVertical={false}
+          contentContainerClassName="gap-2 p-5"
+        >
           <AlertDialog.Title asChild>
             <Text role="heading" variant="heading">
               {title}

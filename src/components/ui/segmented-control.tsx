@@ -55,12 +55,12 @@ export function SegmentedControl<TValue extends string>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             disabled={option.disabled}
-            className="min-h-12 flex-1 p-0.75"
+            className="min-h-12 flex-1 flex-row p-0.75"
             onPress={() => selectValue(option.value)}
           >
             <View
               className={mergeClassNames(
-                'grow items-center justify-center rounded-[9px] p-1',
+                'flex-1 items-center justify-center rounded-[9px] p-1',
                 isSelected && 'bg-raised'
               )}
             >

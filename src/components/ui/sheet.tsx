@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetFooterProps
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -24,6 +21,7 @@ import { useModalRegistration } from '@/components/ui/modal-stack';
 import { ScreenPortal } from '@/components/ui/screen-portal';
 import { Scrim } from '@/components/ui/scrim';
 import { SheetFooterHost, SheetIdContext } from '@/components/ui/sheet-footer';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/theme/color-scheme';
 import { DURATIONS_MS, SPRINGS } from '@/theme/motion';
@@ -138,7 +136,7 @@ function SheetContent({
             backgroundComponent={null}
             style={[styles.sheet, { backgroundColor: colors.card }]}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <SheetScrollView>
               <View className="min-h-12 flex-row items-center pr-1 pl-4">
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}
@@ -147,7 +145,7 @@ function SheetContent({
               </View>
               <View className="gap-4 px-4 pt-1 pb-3">{children}</View>
               <View style={{ height: footerHeight }} />
-            </BottomSheetScrollView>
+            </SheetScrollView>
           </BottomSheet>
         </View>
       </Animated.View>

@@ -53,7 +53,7 @@ function ProjectMenu({ project, onRename }: ProjectCardProps): ReactElement {
 
 function ProjectProgress({ percent }: { percent: number }): ReactElement {
   return (
-    <View className="min-w-32 grow flex-row items-center gap-2.5">
+    <View className="flex-row items-center gap-2.5">
       <ProgressBar label="Progress" percent={percent} className="flex-1" />
       <Text variant="small" tone="muted">
         {percent}%
@@ -129,7 +129,9 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
         </View>
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-end gap-3 px-3 pb-3">
-        <ProjectProgress percent={percent} />
+        <View className="min-w-32 grow">
+          <ProjectProgress percent={percent} />
+        </View>
         <Button
           label="Continue"
           accessibilityHint={`Opens the guide for ${project.title}`}

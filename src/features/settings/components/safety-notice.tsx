@@ -9,7 +9,7 @@ const SAFETY_STATEMENTS = [
   {
     icon: Camera,
     title: 'A record of your own work',
-    body: 'Putback shows back the photos and notes that you make. It cannot tell whether a step is right or complete.'
+    body: 'Putback shows you only your own photos and notes. It cannot tell whether a step is right or complete.'
   },
   {
     icon: ShieldAlert,
