@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { test } from '@tests/e2e/support/fixtures';
 import {
   openApp,
   openAppWithSamples,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
+import { clickButton, createProject, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('following a teardown', async ({ page }) => {
   await openAppWithSamples(page);
@@ -56,15 +51,11 @@ test('following a build', async ({ page }) => {
 test('following portrait photos, without text and with long text', async ({ page }) => {
   const longText = 'Spring washer from the left side of the rear brake calliper';
   await openApp(page);
-  await clickButton(page, 'New project');
-  await page
-    .getByRole('textbox', { name: 'Title' })
-    .fill('Grandfather’s three-band valve radio from the attic');
-  await clickButton(page, 'Save');
+  await createProject(page, 'Grandfather’s three-band valve radio from the attic');
   await clickButton(page, 'Photo capture');
   for (const stateNumber of [1, 2]) {
     await clickButton(page, 'Shutter');
-    await page.getByText(`Saved as state ${stateNumber}`).first().waitFor();
+    await getVisibleText(page, `Saved as state ${stateNumber}`).waitFor();
   }
   await clickButton(page, 'Close');
   await clickButton(page, 'Follow guide');
@@ -101,7 +92,7 @@ test('overlay camera', async ({ page }) => {
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'guide/overlay-shot');
   await clickButton(page, /^Tray/);
-  await page.getByText('Saved as Tray').first().waitFor();
+  await getVisibleText(page, 'Saved as Tray').waitFor();
   await clickButton(page, 'Close');
 
   await updatePreviewSettings(page, { isCameraDenied: true });
