@@ -12,9 +12,9 @@ import type { StableInterval } from '@/features/marker-detection/stable-interval
 const BORDER_WIDTH_PX = 3;
 
 export interface IntervalChange {
-  isChanged: boolean;
+  changedIndices: Set<number>;
   /** The changed pixels at the border of the picture, which the arm of a visible hand crosses. */
-  borderIndices: Set<number>;
+  borderIndices: number[];
 }
 
 /** `shift` widens the border by the strip that only one of the two images covers. */
@@ -27,6 +27,14 @@ function isBorderPixel(index: number, shift: Shift): boolean {
   return Math.min(distanceX, distanceY) < BORDER_WIDTH_PX;
 }
 
+export function hasMotionBetween(
+  earlier: StableInterval,
+  later: StableInterval,
+  pixelIndex: number
+): boolean {
+  return later.motionTimesMs[pixelIndex] > earlier.endMs;
+}
+
 export function compareIntervals(earlier: StableInterval, later: StableInterval): IntervalChange {
   const before = earlier.sharpestSample.image;
   const after = later.sharpestSample.image;
@@ -35,11 +43,11 @@ export function compareIntervals(earlier: StableInterval, later: StableInterval)
     ...equalizeLighting(shiftImage(before, shift, after), after)
   );
   // A difference where nothing moved between the intervals is a gradual change of lighting.
-  const changedIndices = findChangedPixels(...equalizedImages).filter(
-    index => later.motionTimesMs[index] > earlier.endMs
+  const changedIndices = findChangedPixels(...equalizedImages).filter(index =>
+    hasMotionBetween(earlier, later, index)
   );
   return {
-    isChanged: changedIndices.length > 0,
-    borderIndices: new Set(changedIndices.filter(index => isBorderPixel(index, shift)))
+    changedIndices: new Set(changedIndices),
+    borderIndices: changedIndices.filter(index => isBorderPixel(index, shift))
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '@/features/marker-detection/detector';
 import { getSampleTimesMs, SAMPLE_MAX_EDGE_PX } from '@/features/marker-detection/sampling';
 import type { RgbaFrame } from '@/features/video/frame-analysis/luma';
-import { yieldToEventLoop } from '@/lib/long-task';
+import { throwIfAborted, yieldToEventLoop } from '@/lib/long-task';
 
 /** A batch cannot be cancelled, and it delays the frames that the review requests meanwhile. */
 const BATCH_SIZE = 8;
@@ -49,10 +49,17 @@ export async function scanVideoForMarkers({
   let decodedFrameCount = 0;
 
   for (const [batchIndex, timesMs] of batches.entries()) {
-    if (signal?.aborted) return { outcome: 'cancelled', suggestions };
+    let frames: RgbaFrame[];
+    try {
+      throwIfAborted(signal);
+      frames = await readFrames(timesMs, SAMPLE_MAX_EDGE_PX);
+    } catch (error) {
+      if (signal?.aborted) return { outcome: 'cancelled', suggestions };
+      throw error;
+    }
 
     const previousStates = getConfirmedStates(detector);
-    for (const frame of await readFrames(timesMs, SAMPLE_MAX_EDGE_PX)) {
+    for (const frame of frames) {
       detector = addFrame(detector, frame);
       decodedFrameCount++;
       await yieldToEventLoop();

@@ -45,7 +45,7 @@ export function createIntervalFinder(): IntervalFinder {
   return {
     previousSample: null,
     openInterval: null,
-    cameraStillness: STILLNESS_WEIGHT,
+    cameraStillness: 0,
     motionTimesMs: new Uint32Array(PIXEL_COUNT)
   };
 }

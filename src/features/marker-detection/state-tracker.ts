@@ -1,12 +1,17 @@
 import type { DetectedState } from '@/features/marker-detection/detected-state';
-import { compareIntervals, type IntervalChange } from '@/features/marker-detection/interval-change';
+import {
+  compareIntervals,
+  hasMotionBetween,
+  type IntervalChange
+} from '@/features/marker-detection/interval-change';
 import type { StableInterval } from '@/features/marker-detection/stable-intervals';
 
 /** A change at the border that lasts longer than this is a state, not an occlusion. */
 const OCCLUSION_TIMEOUT_MS = 30_000;
 /** Bounds the retained images and the comparisons that one frame can cause. */
-const MAX_PENDING_COUNT = 4;
-const MIN_PERSISTENT_FRACTION = 0.5;
+const MAX_PENDING_COUNT = 6;
+/** Below one half, because an arm that withdraws gradually records motion on few of its pixels. */
+const MIN_REVERTED_FRACTION = 0.35;
 
 /** An interval and its change from the reference. */
 interface Candidate extends IntervalChange {
@@ -41,16 +46,19 @@ function extendLastState(
   return [...states.slice(0, -1), { timeMs, intervals: [...intervals, { startMs, endMs }] }];
 }
 
-function isBorderChangePersistent(earlier: Candidate, later: Candidate): boolean {
-  const persistentIndices = [...earlier.borderIndices].filter(index =>
-    later.borderIndices.has(index)
+/** True when the border change of `earlier` has moved since and is absent in `later`. */
+function isBorderChangeReverted(earlier: Candidate, later: Candidate): boolean {
+  const revertedIndices = earlier.borderIndices.filter(
+    index =>
+      hasMotionBetween(earlier.interval, later.interval, index) && !later.changedIndices.has(index)
   );
-  return persistentIndices.length >= earlier.borderIndices.size * MIN_PERSISTENT_FRACTION;
+  return revertedIndices.length > earlier.borderIndices.length * MIN_REVERTED_FRACTION;
 }
 
 /** Makes the oldest pending interval the reference, and compares the others with it. */
 function acceptOldestCandidate({ states, pending }: StateTracker): StateTracker {
-  const [{ interval, isChanged }, ...laterCandidates] = pending;
+  const [{ interval, changedIndices }, ...laterCandidates] = pending;
+  const isChanged = changedIndices.size > 0;
   const tracker: StateTracker = {
     states: isChanged ? appendState(states, interval) : extendLastState(states, interval),
     reference: interval,
@@ -66,12 +74,12 @@ export function addInterval(tracker: StateTracker, interval: StableInterval): St
 
   const candidate = { interval, ...compareIntervals(tracker.reference, interval) };
   const pending = [
-    ...tracker.pending.filter(earlier => isBorderChangePersistent(earlier, candidate)),
+    ...tracker.pending.filter(earlier => !isBorderChangeReverted(earlier, candidate)),
     candidate
   ];
   const [oldest] = pending;
   const isOldestDecided =
-    oldest.borderIndices.size === 0 ||
+    oldest.borderIndices.length === 0 ||
     interval.startMs - oldest.interval.endMs > OCCLUSION_TIMEOUT_MS ||
     pending.length > MAX_PENDING_COUNT;
   const nextTracker = { ...tracker, pending };

@@ -6,10 +6,10 @@ import {
 
 const MAX_SHIFT_PX = 3;
 const SAMPLE_STRIDE_PX = 3;
-const MIN_EDGE_CONTRAST = 16;
-/** Relative to the contrast of the edge; equal to a motion of about 0.2 px. */
-const MAX_STILL_EDGE_CHANGE = 0.1;
-const MIN_STILL_EDGE_FRACTION = 0.7;
+const MIN_EDGE_CONTRAST = 24;
+/** Relative to the contrast of the edge; equal to a motion of about 0.25 px. */
+const MAX_STILL_EDGE_CHANGE = 0.12;
+const MIN_STILL_EDGE_FRACTION = 0.75;
 
 /** The offset from a pixel of the earlier image to the same content in the later image. */
 export interface Shift {
@@ -69,6 +69,13 @@ export function shiftImage(image: RgbImage, shift: Shift, fill: RgbImage): RgbIm
   };
 }
 
+function calculateContrast(plane: Uint8Array, index: number): number {
+  return (
+    Math.abs(plane[index + 1] - plane[index - 1]) +
+    Math.abs(plane[index + WIDTH] - plane[index - WIDTH])
+  );
+}
+
 /**
  * True when most edges of two equally lit planes coincide. A hand moves a minority of the edges,
  * and a hand-held camera moves all of them. False when there are no edges.
@@ -79,9 +86,7 @@ export function isCameraStill(before: Uint8Array, after: Uint8Array): boolean {
   for (let y = 1; y < HEIGHT - 1; y++) {
     for (let x = 1 + (y % SAMPLE_STRIDE_PX); x < WIDTH - 1; x += SAMPLE_STRIDE_PX) {
       const index = y * WIDTH + x;
-      const contrast =
-        Math.abs(before[index + 1] - before[index - 1]) +
-        Math.abs(before[index + WIDTH] - before[index - WIDTH]);
+      const contrast = Math.min(calculateContrast(before, index), calculateContrast(after, index));
       if (contrast < MIN_EDGE_CONTRAST) continue;
       edgeCount++;
       const change = Math.abs(after[index] - before[index]);

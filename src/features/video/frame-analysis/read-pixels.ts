@@ -1,6 +1,7 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
 import type { RgbaFrame, RgbaImage } from '@/features/video/frame-analysis/luma';
+import { discardCacheFile } from '@/platform/file-locations';
 import type { FileService } from '@/platform/services/files';
 import type { ImageSize } from '@/platform/services/images';
 import type { VideoFrame } from '@/platform/services/video';
@@ -32,6 +33,6 @@ export async function readRgbaFrame(files: FileService, frame: VideoFrame): Prom
   try {
     return { ...decodePng(await files.readBytes(png.uri), png), timeMs: frame.requestedTimeMs };
   } finally {
-    await files.deleteFile(png.uri);
+    await discardCacheFile(files, png.uri);
   }
 }
