@@ -22,7 +22,7 @@ const ARROWHEAD_ANGLE_RADIANS = Math.PI / 6.5;
 const BADGE_FILL_RATIO = 0.87;
 const HALO_OPACITY = 0.4;
 
-export interface DrawingContext {
+interface DrawingContext {
   canvas: SkCanvas;
   paint: SkPaint;
   frame: PhotoFrame;
