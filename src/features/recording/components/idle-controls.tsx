@@ -67,7 +67,7 @@ export function IdleControls({
     <ControlsLayout status={status}>
       <Touchable
         aria-label="Record"
-        disabled={disabled}
+        disabled={disabled || minutes === 0}
         className="h-19 w-19 items-center justify-center rounded-full border-4 border-white"
         onPress={() => onRecord()}
       >

@@ -36,7 +36,7 @@ function describeFailure(error: unknown, file: ExternalFile): { title: string; m
   if (error instanceof UnplayableVideoError) {
     return {
       title: 'This file won’t play',
-      message: `“${file.name}” is damaged, or is not a video that this phone can play. Nothing was added to your project. Try an MP4 or MOV file.`
+      message: `“${file.name}” is damaged, or is not a video that this phone can play. Nothing was added to your project. Try another copy of the video.`
     };
   }
   return {
