@@ -46,8 +46,12 @@ export function compareIntervals(earlier: StableInterval, later: StableInterval)
   const changedIndices = findChangedPixels(...equalizedImages).filter(index =>
     hasMotionBetween(earlier, later, index)
   );
+  // A large part can distort the shift and lighting estimates, which then alter an equal border.
+  const uncorrectedIndices = new Set(findChangedPixels(before, after));
   return {
     changedIndices: new Set(changedIndices),
-    borderIndices: changedIndices.filter(index => isBorderPixel(index, shift))
+    borderIndices: changedIndices.filter(
+      index => isBorderPixel(index, shift) && uncorrectedIndices.has(index)
+    )
   };
 }
