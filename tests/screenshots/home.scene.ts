@@ -1,5 +1,6 @@
 import { test } from '@tests/e2e/support/fixtures';
-import { launchApp, openAppWithSamples } from '@tests/e2e/support/preview-actions';
+import { launchApp, openAppWithSamples, reloadApp } from '@tests/e2e/support/preview-actions';
+import { clickButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 const LONG_TITLE = 'Grandfather’s portable transistor radio with the cracked dial and loose aerial';
@@ -12,21 +13,21 @@ test('first launch and first project', async ({ page }) => {
   await page.getByRole('heading', { name: 'Safety notice' }).waitFor();
   await captureScreen(page, 'home/safety-notice');
 
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await clickButton(page, 'I understand');
   await captureScreen(page, 'home/projects-empty');
 
-  await page.getByRole('button', { name: 'New project' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'New project');
+  await clickButton(page, 'Save');
   await captureScreen(page, 'home/new-project-invalid');
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Espresso grinder');
   await captureScreen(page, 'home/new-project');
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await clickButton(page, 'Close');
   await captureScreen(page, 'home/new-project-discard');
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await clickButton(page, 'Keep editing');
 
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-empty');
 });
 
@@ -38,27 +39,27 @@ test('projects list, search and project', async ({ page }) => {
   await captureScreen(page, 'home/search');
   await page.getByRole('searchbox').fill('carburettor');
   await captureScreen(page, 'home/search-empty');
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await clickButton(page, 'Clear search');
 
-  await page.getByRole('button', { name: 'Portable radio', exact: true }).click();
+  await clickButton(page, 'Portable radio');
   await captureScreen(page, 'home/project');
 
-  await page.getByRole('button', { name: 'Photo capture' }).click();
+  await clickButton(page, 'Photo capture');
   await captureScreen(page, 'home/insertion-question');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await clickButton(page, 'Cancel');
 
-  await page.getByRole('button', { name: 'Options for state 1' }).click();
+  await clickButton(page, 'Options for state 1');
   await captureScreen(page, 'home/state-menu');
   await page.getByRole('menuitem', { name: 'Move to position' }).click();
   await captureScreen(page, 'home/move-state');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await clickButton(page, 'Close');
 
   const projectMenu = page.getByRole('button', { name: 'Project options' });
   await projectMenu.click();
   await captureScreen(page, 'home/project-menu');
   await page.getByRole('menuitem', { name: 'Delete project' }).click();
   await captureScreen(page, 'home/delete-project');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await clickButton(page, 'Cancel');
 
   await projectMenu.click();
   await page.getByRole('menuitem', { name: 'Choose cover' }).click();
@@ -69,9 +70,24 @@ test('projects list, search and project', async ({ page }) => {
   await page.getByRole('menuitem', { name: 'Edit details' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
   await page.getByRole('textbox', { name: 'Description' }).fill(LONG_DESCRIPTION);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-long-text');
 
   await page.getByLabel('Projects, back').click();
   await captureScreen(page, 'home/projects-long-text');
+});
+
+test('database failure', async ({ page }) => {
+  await launchApp(page);
+  await clickButton(page, 'I understand');
+  await page.evaluate(async () => {
+    const rootDirectory = await navigator.storage.getDirectory();
+    const databaseFile = await rootDirectory.getFileHandle('putback.db');
+    const writer = await databaseFile.createWritable();
+    await writer.write('Invalid SQLite header');
+    await writer.close();
+  });
+  await reloadApp(page);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'home/database-failure');
 });

@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { useTransaction } from '@/components/hooks/use-transaction';
+import { useErrorReporter } from '@/components/hooks/use-error-reporter';
+import { useAppServices } from '@/db/app-services';
+import { runWithStorageReserve } from '@/db/storage-reserve';
 import type { Transaction } from '@/db/transaction';
 
 const SAVE_DELAY_MS = 300;
@@ -18,13 +20,23 @@ interface Autosave<TValue> {
 export function useAutosave<TValue>(
   writeValue: (transaction: Transaction, value: TValue) => void
 ): Autosave<TValue> {
-  const runTransaction = useTransaction();
+  const { files, store } = useAppServices();
+  const reportError = useErrorReporter();
   const unsavedRef = useRef<{ value: TValue }>(null);
 
-  function flushSave(): boolean {
+  function commitUnsavedValue(): void {
     const unsaved = unsavedRef.current;
-    if (unsaved && runTransaction(transaction => writeValue(transaction, unsaved.value)).isSaved) {
+    if (unsaved) {
+      store.runTransaction(transaction => writeValue(transaction, unsaved.value));
       unsavedRef.current = null;
+    }
+  }
+
+  function flushSave(): boolean {
+    try {
+      commitUnsavedValue();
+    } catch (error) {
+      reportError(error);
     }
     return unsavedRef.current === null;
   }
@@ -32,7 +44,10 @@ export function useAutosave<TValue>(
   const flushAfterDelay = useDebouncedCallback(flushSave, SAVE_DELAY_MS, {
     maxWait: MAX_SAVE_DELAY_MS
   });
-  const handleExit = useEffectEvent(flushSave);
+  // No later attempt may follow an exit, so this one uses the storage reserve.
+  const handleExit = useEffectEvent(() => {
+    runWithStorageReserve(files, commitUnsavedValue).catch(reportError);
+  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => handleExit());

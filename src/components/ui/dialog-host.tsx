@@ -1,6 +1,6 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 
 import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { useAnnouncement } from '@/components/ui/announcement';
@@ -9,6 +9,9 @@ import { clearDialog, useDialogStore, type DialogRequest } from '@/components/ui
 import { useModalRegistration } from '@/components/ui/modal-stack';
 import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
+
+// The text and the buttons scroll separately, so that long text never hides the buttons.
+const MAX_BUTTONS_HEIGHT_FRACTION = 0.45;
 
 export function DialogHost(): ReactElement | null {
   const request = useDialogStore(state => state.request);
@@ -25,6 +28,7 @@ function Dialog({
   cancelLabel = 'Cancel',
   onCancel
 }: DialogRequest): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
   const isGuarded = useDoubleTapGuard();
   useModalRegistration();
   useAnnouncement(`${title} ${message}`);
@@ -44,7 +48,7 @@ function Dialog({
       className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center px-6 py-16"
     >
       <Scrim />
-      <AlertDialog.Content className="max-w-dialog border-border bg-card max-h-full w-full rounded-xl border">
+      <AlertDialog.Content className="max-w-dialog border-border bg-card max-h-full w-full overflow-hidden rounded-xl border">
         <ScrollView
           className="grow-0"
           alwaysBounceVertical={false}
@@ -58,19 +62,24 @@ function Dialog({
           <AlertDialog.Description asChild>
             <Text tone="muted">{message}</Text>
           </AlertDialog.Description>
-          <View className="mt-3 gap-2">
-            {buttons.map(button => (
-              <Button
-                key={button.label}
-                size="small"
-                variant="tonal"
-                disabled={isGuarded && button.variant === 'danger'}
-                className="opacity-100"
-                {...button}
-              />
-            ))}
-            <Button label={cancelLabel} size="small" variant="secondary" onPress={onCancel} />
-          </View>
+        </ScrollView>
+        <ScrollView
+          className="shrink-0 grow-0"
+          style={{ maxHeight: windowHeight * MAX_BUTTONS_HEIGHT_FRACTION }}
+          alwaysBounceVertical={false}
+          contentContainerClassName="gap-2 px-5 pb-5"
+        >
+          {buttons.map(button => (
+            <Button
+              key={button.label}
+              size="small"
+              variant="tonal"
+              disabled={isGuarded && button.variant === 'danger'}
+              className="opacity-100"
+              {...button}
+            />
+          ))}
+          <Button label={cancelLabel} size="small" variant="secondary" onPress={onCancel} />
         </ScrollView>
       </AlertDialog.Content>
     </AlertDialog.Root>

@@ -28,7 +28,14 @@ export function ScreenHeader({ title, hasCloseButton = false, children }: Screen
       );
     }
 
-    const closeButton = <HeaderButton icon={X} label="Close" onPress={() => navigation.goBack()} />;
+    // A second tap would otherwise pop the screen below too.
+    function closeScreen(): void {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+
+    const closeButton = <HeaderButton icon={X} label="Close" onPress={closeScreen} />;
 
     navigation.setOptions({
       title,

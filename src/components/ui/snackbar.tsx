@@ -19,15 +19,20 @@ const TIMEOUT_WITH_ACTION_MS = 10_000;
 // Keeps a screen's main action uncovered.
 const BOTTOM_MARGIN_PX = 104;
 
+export interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface SnackbarRequest {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: SnackbarAction;
 }
 
 const useSnackbarStore = create<{ request: SnackbarRequest | null }>(() => ({ request: null }));
 
 /** Replaces the current snackbar, if any, and announces `message` to screen readers. */
-export function showSnackbar(message: string, action?: SnackbarRequest['action']): void {
+export function showSnackbar(message: string, action?: SnackbarAction): void {
   useSnackbarStore.setState({ request: { message, action } });
   announceMessage(message);
 }
@@ -40,6 +45,13 @@ export function showProgressSnackbar(label: string, progress: TaskProgress): voi
 
 export function hideSnackbar(): void {
   useSnackbarStore.setState({ request: null });
+}
+
+/** Hides the snackbar only if it offers `action`. */
+export function revokeSnackbarAction(action: SnackbarAction): void {
+  if (useSnackbarStore.getState().request?.action === action) {
+    hideSnackbar();
+  }
 }
 
 export function SnackbarHost(): ReactElement | null {

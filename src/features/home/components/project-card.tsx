@@ -102,6 +102,10 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
   const { store } = useAppServices();
   const percent = calculateProgressPercent(project.completedCount, project.stepCount);
 
+  function openProject(): void {
+    navigation.navigate('Project', { projectId: project.id });
+  }
+
   function continueGuide(): void {
     navigation.navigate('Guide', { projectId: project.id });
     recordOpenedDate(store, project.id);
@@ -109,25 +113,29 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
 
   return (
     <Card className="mb-3">
-      <Touchable
-        aria-label={project.title}
-        aria-valuetext={`${formatDetails(project, ', ')}, ${percent}% done`}
-        onPress={() => navigation.navigate('Project', { projectId: project.id })}
-      >
+      <Touchable aria-hidden tabIndex={-1} className="aspect-9/4" onPress={openProject}>
         <ProjectCover
           thumbnailPath={project.coverThumbnailPath}
           direction={project.direction}
-          className="h-40 w-full rounded-none border-0"
+          className="h-full w-full rounded-none"
         />
-        <View className="border-border gap-1 border-t p-3">
-          <Text variant="heading" numberOfLines={2} className="pr-9">
+      </Touchable>
+      <View className="border-border flex-row items-start border-t">
+        <Touchable
+          aria-label={project.title}
+          aria-valuetext={`${formatDetails(project, ', ')}, ${percent}% done`}
+          className="flex-1 gap-1 py-3 pl-3"
+          onPress={openProject}
+        >
+          <Text variant="heading" numberOfLines={2}>
             {project.title}
           </Text>
           <Text variant="small" tone="muted">
             {formatDetails(project, ' · ')}
           </Text>
-        </View>
-      </Touchable>
+        </Touchable>
+        <ProjectMenu project={project} onRename={onRename} />
+      </View>
       <View className="flex-row flex-wrap items-center justify-end gap-3 px-3 pb-3">
         <View className="min-w-32 grow">
           <ProjectProgress percent={percent} />
@@ -140,9 +148,6 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
           trailingIcon={ArrowRight}
           onPress={continueGuide}
         />
-      </View>
-      <View className="absolute top-40 right-0">
-        <ProjectMenu project={project} onRename={onRename} />
       </View>
     </Card>
   );

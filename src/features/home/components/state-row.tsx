@@ -23,7 +23,9 @@ import { formatDuration } from '@/features/video/time-format';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const DRAG_DELAY_MS = 400;
+const ROW_DRAG_DELAY_MS = 400;
+// `onPressIn` can run after a quick tap has ended, which leaves the list in its dragging state.
+const HANDLE_DRAG_DELAY_MS = 20;
 
 interface StateChip {
   icon: LucideIcon;
@@ -91,7 +93,7 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
         accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runMoveAction}
         className="flex-row items-center py-2.5 pr-3 pl-7.5"
-        delayLongPress={DRAG_DELAY_MS}
+        delayLongPress={ROW_DRAG_DELAY_MS}
         onLongPress={startDrag}
         onPress={() => navigation.navigate('StateEditor', { stateId: state.id })}
       >
@@ -120,7 +122,8 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
         aria-hidden
         tabIndex={-1}
         className="absolute top-0 bottom-0 left-0 w-7.5 items-center justify-center"
-        onPressIn={startDrag}
+        delayLongPress={HANDLE_DRAG_DELAY_MS}
+        onLongPress={startDrag}
       >
         <Icon icon={GripVertical} tone="muted" size={18} />
       </Pressable>
