@@ -8,6 +8,7 @@ import {
   reloadApp,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
+import { clickButton, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 /** Suspends the next task at its sixth checksum, so that its progress can be captured. */
@@ -30,10 +31,9 @@ async function resumeTask(page: Page) {
 }
 
 test('export and import', async ({ page }) => {
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await openAppWithSamples(page);
-  await getButton('Portable radio').click();
-  await getButton('Export').click();
+  await clickButton(page, 'Portable radio');
+  await clickButton(page, 'Export');
   await captureScreen(page, 'project-files/export');
 
   await page.getByRole('radio', { name: 'Printable guide' }).click();
@@ -41,7 +41,7 @@ test('export and import', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Project file' }).click();
   await suspendNextTask(page);
-  await getButton('Share file').click();
+  await clickButton(page, 'Share file');
   await captureScreen(page, 'project-files/export-progress');
   const [download] = await Promise.all([page.waitForEvent('download'), resumeTask(page)]);
   const buffer = readFileSync(await download.path());
@@ -50,38 +50,38 @@ test('export and import', async ({ page }) => {
   await reloadApp(page);
   const damagedBuffer = Buffer.from(buffer);
   damagedBuffer[1000] ^= 1;
-  await pickFiles(getButton('Import file'), { ...file, buffer: damagedBuffer });
-  await getButton('Choose another file').waitFor();
+  await pickFiles(getButton(page, 'Import file'), { ...file, buffer: damagedBuffer });
+  await getButton(page, 'Choose another file').waitFor();
   await captureScreen(page, 'project-files/import-rejected');
 
   await suspendNextTask(page);
-  await pickFiles(getButton('Choose another file'), file);
+  await pickFiles(getButton(page, 'Choose another file'), file);
   await page.getByText('Checking the photos').waitFor();
   await captureScreen(page, 'project-files/import-checking');
 
   await resumeTask(page);
-  await getButton('Confirm').waitFor();
+  await getButton(page, 'Confirm').waitFor();
   await captureScreen(page, 'project-files/import-summary');
 
   await updatePreviewSettings(page, { isStorageFull: true });
-  await getButton('Confirm').click();
+  await clickButton(page, 'Confirm');
   await captureScreen(page, 'project-files/import-storage-full');
 
-  await getButton('OK').click();
+  await clickButton(page, 'OK');
   await updatePreviewSettings(page, { isStorageFull: false });
   await suspendNextTask(page);
-  await getButton('Confirm').click();
+  await clickButton(page, 'Confirm');
   await captureScreen(page, 'project-files/import-progress');
 });
 
 test('export of a damaged photo', async ({ page }) => {
   await openAppWithSamples(page);
-  await page.getByRole('button', { name: 'Portable radio', exact: true }).click();
-  await page.getByRole('button', { name: 'Export' }).click();
+  await clickButton(page, 'Portable radio');
+  await clickButton(page, 'Export');
   await page.evaluate(() => {
     crypto.subtle.digest = async () => new ArrayBuffer(32);
   });
-  await page.getByRole('button', { name: 'Share file' }).click();
+  await clickButton(page, 'Share file');
   await page.getByText('A photo is damaged').waitFor();
   await captureScreen(page, 'project-files/export-damaged-photo');
 });
