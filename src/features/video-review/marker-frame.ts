@@ -40,7 +40,7 @@ export function describeMarkerFrame(
     return 'Exact frame';
   }
   if (deltaMs === null) {
-    return hasScoringFailed ? 'Could not check this frame' : 'Finding the sharpest frame…';
+    return hasScoringFailed ? 'Could not check this frame' : 'Comparing frames…';
   }
   if (deltaMs === 0) {
     return 'Sharpest frame';

@@ -1,3 +1,6 @@
+import { getFrameStartMs } from '@/features/video/frame-times';
+import type { Timeline } from '@/features/video/timeline';
+
 function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
 }
@@ -11,7 +14,8 @@ export function formatDuration(durationMs: number): string {
   return hours > 0 ? `${hours}:${padNumber(minutes, 2)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** Returns, for example, "3:06.467". */
-export function formatTimestamp(timeMs: number): string {
-  return `${formatDuration(timeMs)}.${padNumber(Math.floor(timeMs) % 1000, 3)}`;
+/** Returns the start of the frame that is displayed at `timeMs`, for example "3:06.467". */
+export function formatFrameTime(timeline: Timeline, timeMs: number): string {
+  const startMs = getFrameStartMs(timeline, timeMs);
+  return `${formatDuration(startMs)}.${padNumber(startMs % 1000, 3)}`;
 }

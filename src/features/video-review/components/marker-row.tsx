@@ -12,7 +12,7 @@ import { describeMarkerFrame, getMarkerFrame } from '@/features/video-review/mar
 import { getFrameStartMs } from '@/features/video/frame-times';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
 import type { TimelineMarker } from '@/features/video/marker.repository';
-import { formatTimestamp } from '@/features/video/time-format';
+import { formatFrameTime } from '@/features/video/time-format';
 
 // Leaves the timestamp its width at large text sizes.
 const MAX_ACTION_FONT_SCALE = 1.3;
@@ -85,7 +85,7 @@ export function MarkerRow({
 }: MarkerRowProps): ReactElement {
   const { session, editing, marker, sharpen } = actionProps;
   const isSelected = editing.selectedId === marker.id;
-  const timestamp = formatTimestamp(marker.timeMs);
+  const timestamp = formatFrameTime(session.timeline, marker.timeMs);
   const description = describeMarkerFrame(marker, { sharpen, hasScoringFailed });
   const { decodeMs } = getMarkerFrame(session.timeline, marker, sharpen);
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { FrameThumbnail } from '@/features/video-review/components/frame-thumbnail';
 import { getFrameDecodeMs } from '@/features/video/frame-times';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
-import { formatTimestamp } from '@/features/video/time-format';
+import { formatFrameTime } from '@/features/video/time-format';
 
 interface SuggestionRowProps {
   session: VideoSession;
@@ -27,7 +27,7 @@ export function SuggestionRow({
   onAccept,
   onDismiss
 }: SuggestionRowProps): ReactElement {
-  const timestamp = formatTimestamp(timeMs);
+  const timestamp = formatFrameTime(session.timeline, timeMs);
 
   return (
     <>

@@ -6,11 +6,11 @@ import { useAppServices } from '@/db/app-services';
 import { extractDraft } from '@/features/video-review/extraction.service';
 import { UnreadableFrameError } from '@/features/video-review/unreadable-frame-error';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
-import { formatTimestamp } from '@/features/video/time-format';
+import { formatFrameTime } from '@/features/video/time-format';
 import { formatCount } from '@/lib/text';
 
 export function useExtraction(
-  { player, frameSource }: VideoSession,
+  { player, frameSource, timeline }: VideoSession,
   draftId: string
 ): LongTask<[]> {
   const services = useAppServices();
@@ -20,7 +20,7 @@ export function useExtraction(
     if (error instanceof UnreadableFrameError) {
       void showMessageDialog({
         title: 'A frame could not be read',
-        message: `The video is damaged at ${formatTimestamp(error.markerTimeMs)}. No states were added and your markers are safe. Move or delete that marker, then extract again.`
+        message: `The video is damaged at ${formatFrameTime(timeline, error.markerTimeMs)}. No states were added and your markers are safe. Move or delete that marker, then extract again.`
       });
     } else {
       reportError(error);

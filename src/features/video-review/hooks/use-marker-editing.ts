@@ -15,7 +15,13 @@ import {
   setUsesExactFrame,
   type TimelineMarker
 } from '@/features/video/marker.repository';
-import { formatTimestamp } from '@/features/video/time-format';
+import { formatFrameTime } from '@/features/video/time-format';
+
+/**
+ * Nine sharpening intervals are 3 ms shorter than nine frames at 30 fps. From the very start of a
+ * frame, the last candidate would therefore miss the frame that starts 300 ms later.
+ */
+const FRAME_INSET_MS = 3;
 
 export interface MarkerEditing {
   selectedId: string | null;
@@ -56,7 +62,8 @@ export function useMarkerEditing(
   }
 
   function addMarkerAtPlayhead(): void {
-    const marker = { id: crypto.createUuid(), draftId: draft.id, timeMs: player.getTimeMs() };
+    const timeMs = player.getTimeMs() + FRAME_INSET_MS;
+    const marker = { id: crypto.createUuid(), draftId: draft.id, timeMs };
     const { result } = runTransaction(transaction => addMarker(transaction, marker));
     if (result === undefined) {
       return;
@@ -66,12 +73,12 @@ export function useMarkerEditing(
       showSnackbar('There is already a marker here');
     } else {
       haptics.playHaptic('commit');
-      announceMessage(`Marker added at ${formatTimestamp(marker.timeMs)}`);
+      announceMessage(`Marker added at ${formatFrameTime(timeline, timeMs)}`);
     }
   }
 
   function moveMarkerToPlayhead(marker: TimelineMarker): void {
-    const timeMs = player.getTimeMs();
+    const timeMs = player.getTimeMs() + FRAME_INSET_MS;
     const { result } = runTransaction(transaction => moveMarker(transaction, marker, timeMs));
     if (result === undefined) {
       return;
@@ -81,7 +88,7 @@ export function useMarkerEditing(
     if (result.isMerged) {
       offerUndo('Markers merged', marker);
     } else {
-      announceMessage(`Marker moved to ${formatTimestamp(timeMs)}`);
+      announceMessage(`Marker moved to ${formatFrameTime(timeline, timeMs)}`);
     }
   }
 

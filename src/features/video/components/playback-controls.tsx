@@ -13,7 +13,7 @@ import {
 } from '@/features/video/components/timeline-scrubber';
 import { TimelineZoomMenu } from '@/features/video/components/timeline-zoom-menu';
 import { useTimelineViewport } from '@/features/video/hooks/use-timeline-viewport';
-import { formatDuration, formatTimestamp } from '@/features/video/time-format';
+import { formatDuration, formatFrameTime } from '@/features/video/time-format';
 import type { TimelinePlayer } from '@/features/video/timeline-player';
 
 // A timestamp cannot wrap, and it shares its row with four buttons.
@@ -25,7 +25,7 @@ function TimeReadout({ player }: { player: TimelinePlayer }): ReactElement {
   return (
     <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
       <Text variant="large" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatTimestamp(timeMs)}
+        {formatFrameTime(player.timeline, timeMs)}
       </Text>
       <Text variant="small" tone="muted" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         / {formatDuration(player.timeline.durationMs)}
