@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import { test } from '@tests/e2e/support/fixtures';
 import { openApp, pressVolumeKey } from '@tests/e2e/support/preview-actions';
-import { createTeardown, getButton } from '@tests/e2e/video/review-actions';
+import { createProject, getButton } from '@tests/e2e/support/user-actions';
 
 test('a recording with a pause and two markers gives two states', async ({ page }) => {
   await openApp(page);
-  await createTeardown(page, 'Kitchen radio');
+  await createProject(page, 'Kitchen radio');
 
   await test.step('record and mark with a volume key', async () => {
     await getButton(page, 'Record session').click();

@@ -8,7 +8,7 @@ import {
   reloadApp,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
-import { createTeardown, getButton } from '@tests/e2e/video/review-actions';
+import { createProject, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 const PROJECT_TITLE = 'Kitchen radio';
@@ -43,7 +43,7 @@ async function openSourceVideos(page: Page) {
 
 test('record session, drafts and source videos', async ({ page }) => {
   await openApp(page);
-  await createTeardown(page, PROJECT_TITLE);
+  await createProject(page, PROJECT_TITLE);
   await getButton(page, 'Record session').click();
   await page.getByText(/Room for about/).waitFor();
   await captureScreen(page, 'recording/idle');
@@ -93,7 +93,7 @@ test('record session, drafts and source videos', async ({ page }) => {
 
 test('recording and import failures', async ({ page }) => {
   await openApp(page);
-  await createTeardown(page, PROJECT_TITLE);
+  await createProject(page, PROJECT_TITLE);
   await updatePreviewSettings(page, { isMicrophoneDenied: true });
   await getButton(page, 'Record session').click();
   await page.getByRole('switch', { name: 'Audio' }).click();
