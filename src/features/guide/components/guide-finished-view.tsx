@@ -20,6 +20,7 @@ import { getGuideParts, type GuidePart } from '@/features/guide/guide-step.repos
 import { useGuideActions } from '@/features/guide/hooks/use-guide-actions';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
 import { PhotoView } from '@/features/markup/components/photo-view';
+import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
 import { formatPartLabel } from '@/features/parts/part-label';
 import { fitInside } from '@/lib/image-size';
 import { formatRelativeDay } from '@/lib/relative-day';
@@ -79,6 +80,7 @@ export function GuideFinishedView({
               label="Photo of the last step"
               isMarkupVisible={false}
               className="bg-muted flex-1 rounded-lg"
+              recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
             />
           </View>
         )}

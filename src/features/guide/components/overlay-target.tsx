@@ -19,6 +19,7 @@ interface OverlayTargetProps {
   /** Alternates between the opaque photo and the live view, in place of `opacity`. */
   isBlinking: boolean;
   isMarkupVisible: boolean;
+  onLoadError: () => void;
 }
 
 /** Fits the whole photo into the viewfinder, so a photo from this camera fills it exactly. */
@@ -27,7 +28,8 @@ export function OverlayTarget({
   opacity,
   quarterTurnCount,
   isBlinking,
-  isMarkupVisible
+  isMarkupVisible,
+  onLoadError
 }: OverlayTargetProps): ReactElement {
   const intervalMs = useReduceMotion() ? REDUCED_MOTION_BLINK_INTERVAL_MS : BLINK_INTERVAL_MS;
   const [blinkOpacity, setBlinkOpacity] = useState(1);
@@ -58,6 +60,7 @@ export function OverlayTarget({
           label="Target photo"
           isMarkupVisible={isMarkupVisible}
           className="flex-1"
+          onLoadError={onLoadError}
         />
       </Animated.View>
     </View>

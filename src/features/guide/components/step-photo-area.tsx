@@ -37,7 +37,7 @@ export function StepPhotoArea({
   const areButtonsHidden = pins.some(pin => pin.partId === highlightedPartId && pin.slot === slot);
 
   return (
-    <View className="flex-1">
+    <View className="bg-muted flex-1">
       <StepPager
         {...pagerProps}
         photo={photo}

@@ -9,7 +9,7 @@ import type { CapturedState } from '@/db/schema/state-tables';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
 import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import { takePicture } from '@/features/capture/take-picture';
-import { SLOT_LABELS } from '@/features/states/photo-slots';
+import { getSlotColumn, SLOT_LABELS } from '@/features/states/photo-slots';
 import { saveSlotPhoto } from '@/features/states/state-photo.service';
 import { getState } from '@/features/states/state.repository';
 import { discardCacheFile } from '@/platform/file-locations';
@@ -55,9 +55,11 @@ export function useOverlayShot(camera: CameraController, stateId: string): Overl
   });
 
   const save = useAsyncAction(async (sourceUri: string, requestedSlot: PhotoSlot) => {
-    const slot = await confirmSlot(getState(store.database, stateId), requestedSlot);
+    const state = getState(store.database, stateId);
+    const slot = await confirmSlot(state, requestedSlot);
     if (slot !== null) {
-      await saveSlotPhoto(services, { stateId, slot, sourceUri });
+      const replacedPhotoId = state[getSlotColumn(slot)];
+      await saveSlotPhoto(services, { stateId, slot, sourceUri, replacedPhotoId });
       setUri(null);
       showSnackbar(`Saved as ${SLOT_LABELS[slot]}`);
     }

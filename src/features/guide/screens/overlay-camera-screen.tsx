@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { HeaderButton } from '@/components/ui/header-button';
+import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TileButton } from '@/components/ui/tile-button';
 import { useAppServices } from '@/db/app-services';
@@ -19,6 +20,8 @@ import { OpacitySlider } from '@/features/guide/components/opacity-slider';
 import { OverlayShotSheet } from '@/features/guide/components/overlay-shot-sheet';
 import { OverlayTarget } from '@/features/guide/components/overlay-target';
 import { useOverlayShot } from '@/features/guide/hooks/use-overlay-shot';
+import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
+import { UnavailablePhoto } from '@/features/markup/components/unavailable-photo';
 import { getPreference } from '@/features/preferences/preferences';
 import { getStatePhotos } from '@/features/states/state.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -35,12 +38,25 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
   const [isBlinking, setIsBlinking] = useState(false);
   const [isMarkupVisible, setIsMarkupVisible] = useState(true);
+  const [unreadablePath, setUnreadablePath] = useState<string>();
+  const title = `Overlay · Step ${stepNumber}`;
   const isReady = camera.status === 'ready';
   useRemoveScreenWhen(photo === undefined);
 
   function changeOpacity(value: number): void {
     opacity.set(value);
     setIsBlinking(false);
+  }
+
+  if (photo && photo.path === unreadablePath) {
+    return (
+      <Screen isFullWidth>
+        <ScreenHeader title={title} hasCloseButton />
+        <UnavailablePhoto>
+          <ReplacePhotoButton photoId={photo.id} />
+        </UnavailablePhoto>
+      </Screen>
+    );
   }
 
   const controls = (
@@ -61,7 +77,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
 
   return (
     <>
-      <ScreenHeader title={`Overlay · Step ${stepNumber}`} hasCloseButton>
+      <ScreenHeader title={title} hasCloseButton>
         <TorchToggle camera={camera} />
         <HeaderButton
           label="Turn photo"
@@ -78,6 +94,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
             quarterTurnCount={quarterTurnCount}
             isBlinking={isBlinking}
             isMarkupVisible={isMarkupVisible}
+            onLoadError={() => setUnreadablePath(photo.path)}
           />
         )}
       </CameraScreen>
