@@ -5,6 +5,7 @@ export type VolumeKey = 'up' | 'down';
 /** The commands that the app's window exposes to the control panel and to Playwright. */
 export interface PreviewControls {
   pressVolumeKey(key: VolumeKey): Promise<void>;
+  simulateAppSwitch(): Promise<void>;
   updateSettings(settings: Partial<PreviewSettings>): void;
   /** Reload the app after this resolves. */
   loadSampleProjects(): Promise<void>;

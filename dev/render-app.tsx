@@ -7,6 +7,7 @@ import { App } from '@/app/app';
 import { applyBrowserPatches } from './browser-patches';
 import { usePreviewSettings } from './preview-settings';
 import { loadSampleProjects } from './samples/load-sample-projects';
+import { simulateAppSwitch } from './services/app-switch';
 import { createPreviewServices } from './services/create-preview-services';
 import { clearStorage } from './services/origin-storage';
 import { pressVolumeKey } from './services/volume';
@@ -19,6 +20,7 @@ export async function renderApp(): Promise<void> {
 
   window.previewControls = {
     pressVolumeKey,
+    simulateAppSwitch,
     updateSettings: settings => usePreviewSettings.setState(settings),
     loadSampleProjects: () => loadSampleProjects(services),
     resetData: clearStorage

@@ -11,7 +11,7 @@ export function recordCanvas(canvas: HTMLCanvasElement): CanvasRecording {
   const recorder = new MediaRecorder(canvas.captureStream(), options);
 
   function stopIfHidden(): void {
-    if (document.hidden) {
+    if (document.visibilityState === 'hidden') {
       recorder.stop();
     }
   }

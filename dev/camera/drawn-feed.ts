@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit/function';
 
 import { RADIO } from '../drawings/radio/radio';
-import { renderAssemblyStages } from '../drawings/render-scene';
+import { GADGET_VIEWPORT, renderAssemblyStages } from '../drawings/render-scene';
 import type { CameraFeed } from './camera-feed';
 
-const FRAMING = { size: { width: 1080, height: 1920 }, viewport: { x: 0, y: 0, width: 860 } };
+const FRAMING = { size: { width: 1080, height: 1920 }, viewport: GADGET_VIEWPORT };
 
 const getTeardownStages = once(() => renderAssemblyStages(RADIO, FRAMING).reverse());
 

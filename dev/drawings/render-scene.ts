@@ -17,6 +17,9 @@ interface Framing {
   viewport: Viewport;
 }
 
+/** Shared by the camera and the sample photos, so that the overlay camera aligns them. */
+export const GADGET_VIEWPORT: Viewport = { x: 0, y: 6, width: 920 };
+
 const LIGHTING_COLORS = ['#fff3d624', '#fff3d600', '#00101400', '#00101440'];
 
 /** Returns a context that shows the empty mat and is transformed to drawing units. */

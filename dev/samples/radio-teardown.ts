@@ -68,13 +68,13 @@ export const RADIO_TEARDOWN: SampleProject = {
             kind: 'pin',
             color: 'red',
             partName: 'Long screw',
-            centers: offsetPositions(longScrews, 0, 52)
+            centers: offsetPositions(longScrews, -54, 0)
           },
           {
             kind: 'pin',
             color: 'blue',
             partName: 'Short screw',
-            centers: offsetPositions(shortScrews, 0, 52)
+            centers: offsetPositions(shortScrews, 54, 0)
           }
         ]
       }

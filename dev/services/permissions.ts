@@ -1,14 +1,15 @@
 import type { PermissionKind, PermissionService } from '@/platform/services/permissions';
 
 import { usePreviewSettings } from '../preview-settings';
+import { simulateAppSwitch } from './app-switch';
 
-// On a phone a permission changes in Settings, so the app then returns to the foreground.
+// On a phone a permission changes in Settings, while the app is in the background.
 usePreviewSettings.subscribe((settings, previousSettings) => {
   if (
     settings.isCameraDenied !== previousSettings.isCameraDenied ||
     settings.isMicrophoneDenied !== previousSettings.isMicrophoneDenied
   ) {
-    document.dispatchEvent(new Event('visibilitychange'));
+    void simulateAppSwitch();
   }
 });
 

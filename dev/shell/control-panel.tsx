@@ -76,7 +76,11 @@ export function ControlPanel({ getControls }: ControlPanelProps): ReactNode {
           Reset data
         </button>
       </div>
-      <p>Drop a .putback file on the phone to open it as if from another app.</p>
+      <p role="status">
+        {isBusy
+          ? 'Working. The app restarts in a few seconds.'
+          : 'Drop a .putback file on the phone to open it as if from another app.'}
+      </p>
     </aside>
   );
 }

@@ -65,6 +65,10 @@ export async function pressVolumeKey(page: Page, key: VolumeKey) {
   await page.evaluate(volumeKey => window.previewControls?.pressVolumeKey(volumeKey), key);
 }
 
+export async function simulateAppSwitch(page: Page) {
+  await page.evaluate(() => window.previewControls?.simulateAppSwitch());
+}
+
 /** Clicks `trigger` and chooses `files` in the file picker that it opens. */
 export async function pickFiles(trigger: Locator, files: Parameters<FileChooser['setFiles']>[0]) {
   const [fileChooser] = await Promise.all([
