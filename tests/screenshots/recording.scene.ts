@@ -6,21 +6,13 @@ import {
   pickFiles,
   pressVolumeKey,
   reloadApp,
+  simulateAppSwitch,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
 import { createProject, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 const PROJECT_TITLE = 'Kitchen radio';
-
-async function simulateAppSwitch(page: Page) {
-  await page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
-}
 
 /** Returns a function that lets the suspended writes continue. */
 async function suspendFileWrites(page: Page) {
@@ -59,6 +51,7 @@ test('record session, drafts and source videos', async ({ page }) => {
   await captureScreen(page, 'recording/paused');
 
   await getButton(page, 'Resume').click();
+  await getButton(page, 'Pause').click({ trial: true });
   await simulateAppSwitch(page);
   await getButton(page, 'Resume').click({ trial: true });
   await captureScreen(page, 'recording/interrupted');
