@@ -6,7 +6,6 @@ import { ScrollView, View } from 'react-native';
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Spinner } from '@/components/ui/spinner';
 import { Text, type Tone } from '@/components/ui/text';
 
 interface StatusViewProps {
@@ -66,20 +65,4 @@ export function ErrorView(props: StatusViewProps): ReactElement {
   useAnnouncement(`${props.title}. ${props.message}`);
 
   return <EmptyView icon={TriangleAlert} iconTone="danger" {...props} />;
-}
-
-export function LoadingView({ label }: { label: string }): ReactElement {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      className="grow items-center justify-center gap-3 p-6"
-    >
-      <Spinner size="large" />
-      <Text tone="muted" className="text-center">
-        {label}
-      </Text>
-    </View>
-  );
 }

@@ -10,7 +10,7 @@ import { SheetIdContext } from '@/components/ui/sheet-footer';
 import { useScopedColorScheme, useThemeColors } from '@/theme/color-scheme';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
-export interface TextInputHandle {
+interface TextInputHandle {
   focus(): void;
   blur(): void;
 }
