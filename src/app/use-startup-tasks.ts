@@ -2,16 +2,18 @@ import { useEffect } from 'react';
 
 import { useAppServices, type AppServices } from '@/db/app-services';
 import { runStartupCleanup } from '@/db/startup-cleanup';
+import { recoverPendingShots } from '@/features/capture/pending-shot.service';
 import { recoverRecordings } from '@/features/recording/recovery.service';
 import { deleteExpiredExports } from '@/platform/export-cache';
 
 const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   runStartupCleanup,
+  recoverPendingShots,
   deleteExpiredExports,
   recoverRecordings
 ];
 
-async function runStartupTasks(services: AppServices): Promise<void> {
+export async function runStartupTasks(services: AppServices): Promise<void> {
   for (const runTask of STARTUP_TASKS) {
     try {
       await runTask(services);

@@ -1,4 +1,5 @@
 import type { AppServices } from '@/db/app-services';
+import { PhotoChangedError } from '@/features/photos/photo-changed-error';
 import { createStateFromPhoto } from '@/features/states/state-photo.service';
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
 import { StorageFullError } from '@/lib/storage-full-error';
@@ -8,7 +9,7 @@ import type { ExternalFile } from '@/platform/services/file-exchange';
 
 /**
  * Passes a local copy of `file` to `savePhoto`. Resolves with false when the file is not a readable
- * image; rejects only with `StorageFullError`.
+ * image; rejects only with `StorageFullError` or `PhotoChangedError`.
  */
 export async function importPhotoFile(
   services: AppServices,
@@ -23,7 +24,7 @@ export async function importPhotoFile(
     await savePhoto(sourceUri);
     return true;
   } catch (error) {
-    if (error instanceof StorageFullError) {
+    if (error instanceof StorageFullError || error instanceof PhotoChangedError) {
       throw error;
     }
     return false;

@@ -1,25 +1,30 @@
 import type { AppServices } from '@/db/app-services';
+import { markFilesObsolete } from '@/db/pending-deletions';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
 import { rotateMarksClockwise } from '@/features/markup/markup.repository';
+import { PhotoChangedError } from '@/features/photos/photo-changed-error';
 import { commitWithPhoto } from '@/features/photos/photo-file.service';
-import { insertPhoto, replacePhotoFile } from '@/features/photos/photo.repository';
+import { findPhoto, insertPhoto, replacePhotoFile } from '@/features/photos/photo.repository';
+import { getSlotColumn } from '@/features/states/photo-slots';
 import { setSlotPhoto } from '@/features/states/slot.repository';
-import { insertStates } from '@/features/states/state.repository';
+import { getState, insertStates } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
 
 interface NewStatePhoto {
   projectId: string;
-  /** A local image file, which is left in place. */
+  /** A local image file, which is left in place unless `obsoletePaths` names it. */
   sourceUri: string;
   /** Defaults to the end of the project. */
   position?: number;
+  /** Stored files to delete once the state is committed. */
+  obsoletePaths?: string[];
 }
 
 /** Stores the image as the primary photo of a new state and returns the state's id. */
 export async function createStateFromPhoto(
   services: AppServices,
-  { projectId, sourceUri, position }: NewStatePhoto
+  { projectId, sourceUri, position, obsoletePaths = [] }: NewStatePhoto
 ): Promise<string> {
   const stateId = services.crypto.createUuid();
   const photoId = services.crypto.createUuid();
@@ -28,20 +33,35 @@ export async function createStateFromPhoto(
     writeRows(transaction, file) {
       insertPhoto(transaction, { id: photoId, projectId, ...file });
       insertStates(transaction, projectId, [{ id: stateId, primaryPhotoId: photoId }], position);
+      markFilesObsolete(transaction, obsoletePaths);
     }
   });
   return stateId;
 }
 
-/** Stores the image in `slot`. A photo already there is deleted with its markup, so ask first. */
+interface NewSlotPhoto {
+  stateId: string;
+  slot: PhotoSlot;
+  /** A local image file, which is left in place. */
+  sourceUri: string;
+  /** The photo that the user agreed to delete, with its markup; null for an empty slot. */
+  replacedPhotoId?: string | null;
+}
+
+/** Stores the image in `slot`. Throws `PhotoChangedError` if that would delete another photo. */
 export function saveSlotPhoto(
   services: AppServices,
-  { stateId, slot, sourceUri }: { stateId: string; slot: PhotoSlot; sourceUri: string }
+  { stateId, slot, sourceUri, replacedPhotoId = null }: NewSlotPhoto
 ): Promise<void> {
   return commitWithPhoto(services, {
     sourceUri,
-    writeRows: (transaction, file) =>
-      setSlotPhoto(transaction, stateId, slot, { id: services.crypto.createUuid(), ...file })
+    writeRows(transaction, file) {
+      const photoId = getState(transaction, stateId)[getSlotColumn(slot)];
+      if (photoId !== null && photoId !== replacedPhotoId) {
+        throw new PhotoChangedError(`Expected ${replacedPhotoId} in ${slot}, found ${photoId}`);
+      }
+      setSlotPhoto(transaction, stateId, slot, { id: services.crypto.createUuid(), ...file });
+    }
   });
 }
 
@@ -51,6 +71,9 @@ export function rotatePhotoClockwise(services: AppServices, photo: Photo): Promi
     sourceUri: resolveDocumentUri(services.files, photo.path),
     rotationDegrees: 90,
     writeRows(transaction, file) {
+      if (findPhoto(transaction, photo.id)?.path !== photo.path) {
+        throw new PhotoChangedError(`Photo ${photo.id} no longer has path ${photo.path}`);
+      }
       replacePhotoFile(transaction, photo.id, file);
       rotateMarksClockwise(transaction, photo.id);
     }

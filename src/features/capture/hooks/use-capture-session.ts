@@ -8,23 +8,27 @@ import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import { useQuery } from '@/db/use-query';
 import {
+  savePendingShot,
+  storePendingShot,
+  type PendingShot
+} from '@/features/capture/pending-shot.service';
+import {
   deleteShot,
   findLatestState,
   findShot,
-  getInsertPosition,
   moveShot,
   type Shot
 } from '@/features/capture/shot.repository';
 import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import type { MergeRecord } from '@/features/states/state-merge.repository';
 import { countStates } from '@/features/states/state-order.repository';
-import { createStateFromPhoto } from '@/features/states/state-photo.service';
 import { getState } from '@/features/states/state.repository';
 
 export interface CaptureSession {
   latestState: CapturedState | undefined;
   shot: Shot | undefined;
-  saveShot: (sourceUri: string) => Promise<void>;
+  storeShot: (pictureUri: string) => Promise<PendingShot>;
+  saveShot: (pendingShot: PendingShot) => Promise<void>;
   changeSlot: (shot: Shot, slot: PhotoSlot) => void;
   discardShot: (shot: Shot) => void;
 }
@@ -39,9 +43,12 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
   const latestState = useQuery(findLatestState, projectId, followingStateCount);
   const latestShot = useQuery(findShot, projectId, followingStateCount, savedShot.photoId);
 
-  async function saveShot(sourceUri: string): Promise<void> {
-    const position = getInsertPosition(database, projectId, followingStateCount);
-    const stateId = await createStateFromPhoto(services, { projectId, sourceUri, position });
+  function storeShot(pictureUri: string): Promise<PendingShot> {
+    return storePendingShot(services, pictureUri, { projectId, followingStateCount });
+  }
+
+  async function saveShot(pendingShot: PendingShot): Promise<void> {
+    const stateId = await savePendingShot(services, pendingShot);
     setSavedShot({ photoId: getState(database, stateId).primaryPhotoId });
   }
 
@@ -81,6 +88,7 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
   return {
     latestState,
     shot: latestShot,
+    storeShot,
     saveShot,
     changeSlot: slotChange.run,
     discardShot: discard.run

@@ -4,8 +4,9 @@ import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { useErrorReporter } from '@/components/hooks/use-error-reporter';
 import { useAppServices } from '@/db/app-services';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
+import type { CaptureSession } from '@/features/capture/hooks/use-capture-session';
 import { takePicture } from '@/features/capture/take-picture';
-import { discardCacheFile } from '@/platform/file-locations';
+import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 
 interface ShotQueue {
   /** Does nothing while the camera is taking the previous picture. */
@@ -18,7 +19,7 @@ interface ShotQueue {
 /** Calls `saveShot` for one picture at a time, so that a press during a save is not lost. */
 export function useShotQueue(
   camera: CameraController,
-  saveShot: (sourceUri: string) => Promise<void>
+  { storeShot, saveShot }: CaptureSession
 ): ShotQueue {
   const { files, haptics } = useAppServices();
   const reportError = useErrorReporter();
@@ -27,15 +28,16 @@ export function useShotQueue(
   const lastSaveRef = useRef(Promise.resolve());
 
   const capture = useAsyncAction(async () => {
-    const sourceUri = await takePicture(files, camera);
+    const pendingShot = await storeShot(await takePicture(files, camera));
     haptics.playHaptic('commit');
     setPictureCount(count => count + 1);
     lastSaveRef.current = lastSaveRef.current.then(async () => {
-      await saveShot(sourceUri).catch(reportError);
+      await saveShot(pendingShot).catch(reportError);
       setSettledCount(count => count + 1);
-      await discardCacheFile(files, sourceUri);
     });
   });
+  // Unmounting the camera view aborts the picture that it is taking.
+  useDeferRemovalWhile(capture.isRunning);
 
   return {
     takeShot: () => void capture.run(),

@@ -23,7 +23,7 @@ export function PhotoCaptureScreen({ route }: ScreenProps<'PhotoCapture'>): Reac
   const project = useQuery(findProject, projectId);
   const camera = useCamera();
   const session = useCaptureSession(projectId, insertPosition);
-  const { takeShot, pictureCount, isSaving } = useShotQueue(camera, session.saveShot);
+  const { takeShot, pictureCount, isSaving } = useShotQueue(camera, session);
   const { latestState, shot } = session;
   useRemoveScreenWhen(project === undefined);
 

@@ -8,10 +8,11 @@ import { PhotoCamera } from '@/features/capture/components/photo-camera';
 import { ShutterStatus } from '@/features/capture/components/shutter-status';
 import { useCamera } from '@/features/capture/hooks/use-camera';
 import { takePicture } from '@/features/capture/take-picture';
-import { SLOT_LABELS } from '@/features/states/photo-slots';
+import { getSlotColumn, SLOT_LABELS } from '@/features/states/photo-slots';
 import { saveSlotPhoto } from '@/features/states/state-photo.service';
 import { findState } from '@/features/states/state.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
+import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 import { discardCacheFile } from '@/platform/file-locations';
 
@@ -29,18 +30,21 @@ export function SlotCaptureScreen({ route, navigation }: ScreenProps<'SlotCaptur
   const { stateId, slot } = route.params;
   const services = useAppServices();
   const camera = useCamera();
-  useRemoveScreenWhen(useQuery(findState, stateId) === undefined);
+  const state = useQuery(findState, stateId);
+  useRemoveScreenWhen(state === undefined);
 
   const capture = useAsyncAction(async () => {
     const sourceUri = await takePicture(services.files, camera);
-    services.haptics.playHaptic('commit');
-    await saveSlotPhoto(services, { stateId, slot, sourceUri }).finally(() =>
+    const replacedPhotoId = state?.[getSlotColumn(slot)];
+    await saveSlotPhoto(services, { stateId, slot, sourceUri, replacedPhotoId }).finally(() =>
       discardCacheFile(services.files, sourceUri)
     );
+    services.haptics.playHaptic('commit');
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   });
+  useDeferRemovalWhile(capture.isRunning);
 
   return (
     <PhotoCamera

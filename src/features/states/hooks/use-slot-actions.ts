@@ -51,8 +51,9 @@ export function useSlotActions(
     if (file === undefined) {
       return;
     }
+    const replacedPhotoId = state[getSlotColumn(slot)];
     const isSaved = await importPhotoFile(services, file, sourceUri =>
-      saveSlotPhoto(services, { stateId, slot, sourceUri })
+      saveSlotPhoto(services, { stateId, slot, sourceUri, replacedPhotoId })
     );
     if (!isSaved) {
       void showMessageDialog({

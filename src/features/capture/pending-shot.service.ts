@@ -1,0 +1,88 @@
+import type { AppServices } from '@/db/app-services';
+import { getPendingPaths } from '@/db/pending-deletions';
+import { getInsertPosition } from '@/features/capture/shot.repository';
+import { findProject } from '@/features/projects/project.repository';
+import { createStateFromPhoto } from '@/features/states/state-photo.service';
+import { discardCacheFile, resolveDocumentUri } from '@/platform/file-locations';
+
+// Encoding a photo takes seconds, and shots can queue up. A picture waits in this directory, with
+// its destination in its name, so that the next launch can save it after a kill.
+const PENDING_SHOT_DIRECTORY = 'pending-shots/';
+const FIELD_SEPARATOR = '_';
+
+interface ShotDestination {
+  projectId: string;
+  /** The number of states after the insertion point. */
+  followingStateCount: number;
+}
+
+export interface PendingShot extends ShotDestination {
+  /** Relative to the document directory. */
+  path: string;
+  takenAtMs: number;
+}
+
+function parseFileName(fileName: string): PendingShot {
+  const [takenAtMs, projectId, followingStateCount] = fileName.split(FIELD_SEPARATOR);
+  return {
+    path: PENDING_SHOT_DIRECTORY + fileName,
+    takenAtMs: Number(takenAtMs),
+    projectId,
+    followingStateCount: Number(followingStateCount)
+  };
+}
+
+/** Moves the camera's file at `pictureUri` to private storage, or deletes it after a failure. */
+export async function storePendingShot(
+  { files, crypto }: AppServices,
+  pictureUri: string,
+  { projectId, followingStateCount }: ShotDestination
+): Promise<PendingShot> {
+  const fields = [Date.now(), projectId, followingStateCount, crypto.createUuid()];
+  const shot = parseFileName(`${fields.join(FIELD_SEPARATOR)}.jpg`);
+  try {
+    await files.moveFile(pictureUri, resolveDocumentUri(files, shot.path));
+  } catch (error) {
+    await discardCacheFile(files, pictureUri);
+    throw error;
+  }
+  return shot;
+}
+
+function commitPendingShot(
+  services: AppServices,
+  { path, projectId, followingStateCount }: PendingShot
+): Promise<string> {
+  return createStateFromPhoto(services, {
+    projectId,
+    sourceUri: resolveDocumentUri(services.files, path),
+    position: getInsertPosition(services.store.database, projectId, followingStateCount),
+    obsoletePaths: [path]
+  });
+}
+
+/** Saves `shot` as a new state and returns the state's id. A failure deletes the shot. */
+export async function savePendingShot(services: AppServices, shot: PendingShot): Promise<string> {
+  const { files } = services;
+  try {
+    return await commitPendingShot(services, shot);
+  } catch (error) {
+    await Promise.allSettled([files.deleteFile(resolveDocumentUri(files, shot.path))]);
+    throw error;
+  }
+}
+
+/** Saves the shots of earlier launches in captured order. A shot that fails stays pending. */
+export async function recoverPendingShots(services: AppServices): Promise<void> {
+  const { files, store } = services;
+  const shotFiles = await files.listFiles(resolveDocumentUri(files, PENDING_SHOT_DIRECTORY));
+  const fileNames = shotFiles.map(({ uri }) => uri.slice(uri.lastIndexOf('/') + 1));
+
+  for (const shot of fileNames.sort().map(parseFileName)) {
+    const isFromEarlierLaunch = shot.takenAtMs <= store.openedAtMs;
+    const isCommitted = getPendingPaths(store.database, 'obsolete').includes(shot.path);
+    if (isFromEarlierLaunch && !isCommitted && findProject(store.database, shot.projectId)) {
+      await Promise.allSettled([commitPendingShot(services, shot)]);
+    }
+  }
+}
