@@ -1,5 +1,8 @@
 import type { PreviewSettings } from './preview-settings';
 
+/** Dispatched on the parent window once `window.previewControls` is set. */
+export const APP_START_EVENT = 'previewappstart';
+
 export type VolumeKey = 'up' | 'down';
 
 /** The commands that the app's window exposes to the control panel and to Playwright. */

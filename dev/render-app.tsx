@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/app';
 
 import { applyBrowserPatches } from './browser-patches';
+import { APP_START_EVENT } from './preview-controls';
 import { usePreviewSettings } from './preview-settings';
 import { loadSampleProjects } from './samples/load-sample-projects';
 import { simulateAppSwitch } from './services/app-switch';
@@ -25,4 +26,5 @@ export async function renderApp(): Promise<void> {
     loadSampleProjects: () => loadSampleProjects(services),
     resetData: clearStorage
   };
+  window.parent.dispatchEvent(new Event(APP_START_EVENT));
 }

@@ -25,15 +25,17 @@ function SettingSwitch({ name, label }: SettingSwitchProps): ReactNode {
 }
 
 interface ControlPanelProps {
-  getControls(): PreviewControls | undefined;
+  /** Undefined until the app has started. */
+  controls: PreviewControls | undefined;
 }
 
-export function ControlPanel({ getControls }: ControlPanelProps): ReactNode {
+export function ControlPanel({ controls }: ControlPanelProps): ReactNode {
   const [isBusy, startTransition] = useTransition();
+  const isDisabled = isBusy || !controls;
 
   function runAndReload(command: 'loadSampleProjects' | 'resetData'): void {
     startTransition(async () => {
-      await getControls()?.[command]();
+      await controls?.[command]();
       location.reload();
     });
   }
@@ -51,8 +53,12 @@ export function ControlPanel({ getControls }: ControlPanelProps): ReactNode {
 
       <h2>Volume keys</h2>
       <div className="panel-buttons">
-        <button onClick={() => getControls()?.pressVolumeKey('up')}>Volume up</button>
-        <button onClick={() => getControls()?.pressVolumeKey('down')}>Volume down</button>
+        <button disabled={isDisabled} onClick={() => controls?.pressVolumeKey('up')}>
+          Volume up
+        </button>
+        <button disabled={isDisabled} onClick={() => controls?.pressVolumeKey('down')}>
+          Volume down
+        </button>
       </div>
 
       <h2>Device</h2>
@@ -67,12 +73,12 @@ export function ControlPanel({ getControls }: ControlPanelProps): ReactNode {
       <div className="panel-buttons">
         <button
           className="primary"
-          disabled={isBusy}
+          disabled={isDisabled}
           onClick={() => runAndReload('loadSampleProjects')}
         >
           Load sample projects
         </button>
-        <button disabled={isBusy} onClick={confirmReset}>
+        <button disabled={isDisabled} onClick={confirmReset}>
           Reset data
         </button>
       </div>

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref, SyntheticEvent } from 'react';
+import type { ReactNode, SyntheticEvent } from 'react';
 
 /** app-window.css turns these variables into the app's safe-area insets. */
 function setFrameInsets(event: SyntheticEvent<HTMLIFrameElement>): void {
@@ -7,10 +7,10 @@ function setFrameInsets(event: SyntheticEvent<HTMLIFrameElement>): void {
   rootStyle?.setProperty('--frame-inset-bottom', '34px');
 }
 
-export function PhoneFrame({ ref }: { ref: Ref<HTMLIFrameElement> }): ReactNode {
+export function PhoneFrame(): ReactNode {
   return (
     <div className="phone">
-      <iframe ref={ref} title="Putback" src="/?bare" onLoad={setFrameInsets} />
+      <iframe title="Putback" src="/?bare" onLoad={setFrameInsets} />
       <div className="phone-cutout" />
       <div className="phone-home-indicator" />
     </div>
