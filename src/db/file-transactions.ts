@@ -2,10 +2,9 @@ import { chunk } from 'es-toolkit/array';
 
 import type { AppServices } from '@/db/app-services';
 import { clearPendingPaths, getPendingPaths, insertPendingPaths } from '@/db/pending-deletions';
-import { releaseStorageReserve, restoreStorageReserve } from '@/db/storage-reserve';
+import { runWithStorageReserve } from '@/db/storage-reserve';
 import { executeTransaction, type Transaction, type TransactionCallback } from '@/db/transaction';
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
-import { StorageFullError } from '@/lib/storage-full-error';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
 
@@ -87,24 +86,14 @@ export async function commitWithFiles<TWritten>(
  * Commits `deleteRows`, then deletes the files that it marked obsolete. Works on a full disk, where
  * `deleteRows` runs a second time.
  */
-export async function commitDeletion<TResult>(
+export function commitDeletion<TResult>(
   services: StorageServices,
   deleteRows: TransactionCallback<TResult>,
   options?: ProgressOptions
 ): Promise<TResult> {
-  async function deleteRowsAndFiles(): Promise<TResult> {
+  return runWithStorageReserve(services.files, async () => {
     const result = services.store.runTransaction(deleteRows);
     await deleteObsoleteFiles(services, options);
     return result;
-  }
-
-  try {
-    return await deleteRowsAndFiles();
-  } catch (error) {
-    if (!(error instanceof StorageFullError)) {
-      throw error;
-    }
-    await releaseStorageReserve(services.files);
-    return deleteRowsAndFiles().finally(() => restoreStorageReserve(services.files));
-  }
+  });
 }

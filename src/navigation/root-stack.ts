@@ -26,7 +26,8 @@ export type RootStackParamList = {
   PhotoCapture: { projectId: string; insertPosition?: number };
   /** Takes one photo that fills or replaces `slot`. */
   SlotCapture: { stateId: string; slot: PhotoSlot };
-  StateEditor: { stateId: string };
+  /** `slot` is the photo to show first; it defaults to the primary photo. */
+  StateEditor: { stateId: string; slot?: PhotoSlot };
   AllParts: { projectId: string };
   MarkupEditor: { photoId: string; stateId: string };
   PhotoViewer: { photoId: string };

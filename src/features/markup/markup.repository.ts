@@ -1,4 +1,4 @@
-import { asc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { asc, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 
 import type { PhotoSlot } from '@/db/schema/enums';
@@ -10,6 +10,32 @@ import type { Database } from '@/platform/services/database';
 
 /** A pin that is linked to a part, with the slot of its photo. */
 export type LinkedPin = Markup & { slot: PhotoSlot };
+
+/** Selects the slot in which a state holds `photoId`. */
+function selectSlot(photoId: SQLWrapper | string): SQL<PhotoSlot> {
+  return sql`case ${photoId}
+    when ${states.primaryPhotoId} then 'primary'
+    when ${states.detail1PhotoId} then 'detail1'
+    when ${states.detail2PhotoId} then 'detail2'
+    else 'tray' end`;
+}
+
+function hasPhoto(photoId: string): SQL | undefined {
+  const { primaryPhotoId, detail1PhotoId, detail2PhotoId, trayPhotoId } = states;
+  const slotColumns = [primaryPhotoId, detail1PhotoId, detail2PhotoId, trayPhotoId];
+  return or(...slotColumns.map(column => eq(column, photoId)));
+}
+
+export function findPhotoSlot(
+  database: Database,
+  photoId: string
+): { stateId: string; slot: PhotoSlot } | undefined {
+  return database
+    .select({ stateId: states.id, slot: selectSlot(photoId) })
+    .from(states)
+    .where(hasPhoto(photoId))
+    .get();
+}
 
 /** Returns the photo's marks in drawing order, lowest `z` first. */
 export function getMarks(database: Database, photoId: string): Markup[] {
@@ -23,11 +49,7 @@ export function getMarks(database: Database, photoId: string): Markup[] {
 
 /** Returns the pins that are linked to the state's parts, ordered by slot and then by number. */
 export function getLinkedPins(database: Database, stateId: string): LinkedPin[] {
-  const slot = sql<PhotoSlot>`case ${markup.photoId}
-    when ${states.primaryPhotoId} then 'primary'
-    when ${states.detail1PhotoId} then 'detail1'
-    when ${states.detail2PhotoId} then 'detail2'
-    else 'tray' end`;
+  const slot = selectSlot(markup.photoId);
 
   return database
     .select({ ...getTableColumns(markup), slot })
@@ -41,14 +63,11 @@ export function getLinkedPins(database: Database, stateId: string): LinkedPin[] 
 
 /** Returns the ids of the parts of the state that owns the photo. */
 function getLinkablePartIds(database: Database, photoId: string): string[] {
-  const { primaryPhotoId, detail1PhotoId, detail2PhotoId, trayPhotoId } = states;
-  const slotColumns = [primaryPhotoId, detail1PhotoId, detail2PhotoId, trayPhotoId];
-
   return database
     .select({ id: parts.id })
     .from(states)
     .innerJoin(parts, eq(parts.stateId, states.id))
-    .where(or(...slotColumns.map(column => eq(column, photoId))))
+    .where(hasPhoto(photoId))
     .all()
     .map(part => part.id);
 }

@@ -1,5 +1,7 @@
+import { intersection } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
 
+import { MAX_NOTE_LENGTH } from '@/db/schema/limits';
 import type { Transaction } from '@/db/transaction';
 import { getParts, moveParts } from '@/features/parts/part.repository';
 import { getSlotColumn, listPhotoIds, type OptionalSlot } from '@/features/states/photo-slots';
@@ -12,6 +14,7 @@ import {
   updateStateText,
   type StateText
 } from '@/features/states/state.repository';
+import { NoteLengthError } from '@/lib/note-length-error';
 
 /** What a merge moved. `splitSlotIntoState` takes it to move the same content back. */
 export interface MergeRecord {
@@ -20,12 +23,16 @@ export interface MergeRecord {
   targetText: StateText;
 }
 
-/** A state has one label, so a second one is kept as a line of the note. */
+/** A state has one label, so a second one is kept as a line of the note. Throws `NoteLengthError`. */
 export function mergeStateText(target: StateText, source: StateText): StateText {
   const containerLabel = target.containerLabel ?? source.containerLabel;
   const otherLabel = source.containerLabel === containerLabel ? null : source.containerLabel;
   const noteLines = [target.changeNote, source.changeNote, otherLabel].filter(Boolean);
-  return { changeNote: noteLines.join('\n') || null, containerLabel };
+  const changeNote = noteLines.join('\n');
+  if (changeNote.length > MAX_NOTE_LENGTH) {
+    throw new NoteLengthError(`Merged note length ${changeNote.length} exceeds ${MAX_NOTE_LENGTH}`);
+  }
+  return { changeNote: changeNote || null, containerLabel };
 }
 
 function pickText({ changeNote, containerLabel }: StateText): StateText {
@@ -65,7 +72,7 @@ interface SlotSplit {
   stateId: string;
   slot: OptionalSlot;
   newStateId: string;
-  /** From the merge that filled `slot`. Text that was edited since the merge stays in place. */
+  /** From the merge that filled `slot`. Text and parts that changed since then stay in place. */
   mergeRecord?: MergeRecord;
 }
 
@@ -80,7 +87,8 @@ export function splitSlotIntoState(
 
   if (mergeRecord) {
     const { partIds, sourceText, targetText } = mergeRecord;
-    moveParts(transaction, partIds, newStateId);
+    const ownPartIds = getParts(transaction, stateId).map(part => part.id);
+    moveParts(transaction, intersection(partIds, ownPartIds), newStateId);
     if (isDeepEqual(pickText(state), mergeStateText(targetText, sourceText))) {
       updateStateText(transaction, stateId, targetText);
       updateStateText(transaction, newStateId, sourceText);

@@ -8,7 +8,9 @@ import { EmptyView } from '@/components/ui/status-view';
 import { useQuery } from '@/db/use-query';
 import { PartInventoryList } from '@/features/home/components/part-inventory-list';
 import { getPartGroups } from '@/features/home/part-inventory.repository';
+import { findProject } from '@/features/projects/project.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
 const NO_PARTS_CONTENT = {
   icon: Bolt,
@@ -26,6 +28,7 @@ export function AllPartsScreen({ route }: ScreenProps<'AllParts'>): ReactElement
   const { projectId } = route.params;
   const [filter, setFilter] = useState('');
   const groups = useQuery(getPartGroups, projectId, filter);
+  useRemoveScreenWhen(useQuery(findProject, projectId) === undefined);
 
   return (
     <Screen scrollsUnderHomeBar>

@@ -17,6 +17,7 @@ import { findCoverPhoto } from '@/features/projects/project-cover.repository';
 import { findProject, setProjectCover } from '@/features/projects/project.repository';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import type { ScreenProps } from '@/navigation/root-stack';
+import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
 interface CoverTileProps {
   choice: CoverChoice;
@@ -65,6 +66,7 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
   const coverPhoto = useQuery(findCoverPhoto, projectId);
   const choices = useQuery(getCoverChoices, projectId);
   const runTransaction = useTransaction();
+  useRemoveScreenWhen(project === undefined);
 
   function saveCover(photoId: string | null): void {
     if (runTransaction(transaction => setProjectCover(transaction, projectId, photoId)).isSaved) {

@@ -15,6 +15,7 @@ import { EditorCanvas } from '@/features/markup/components/editor-canvas';
 import { EditorToolbar } from '@/features/markup/components/editor-toolbar';
 import { MarkList } from '@/features/markup/components/mark-list';
 import { PhotoView } from '@/features/markup/components/photo-view';
+import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
 import { SelectionStatus } from '@/features/markup/components/selection-status';
 import { ZoomButton } from '@/features/markup/components/zoom-button';
 import { useMarkupEditor } from '@/features/markup/hooks/use-markup-editor';
@@ -82,6 +83,7 @@ function EditorContent({ photo, stateId, onDone }: EditorContentProps): ReactEle
           isMarkupVisible={false}
           viewport={controller.viewport}
           onLoadError={() => setIsPhotoAvailable(false)}
+          recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
         />
         {isPhotoAvailable && isMeasured && <EditorCanvas editor={editor} controller={controller} />}
       </View>

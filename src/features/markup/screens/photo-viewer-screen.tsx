@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
 import { PhotoView } from '@/features/markup/components/photo-view';
+import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
 import { ZoomButton } from '@/features/markup/components/zoom-button';
 import { createViewerGesture } from '@/features/markup/gestures/viewport-gestures';
 import { useViewportController } from '@/features/markup/hooks/use-viewport-controller';
@@ -53,6 +54,7 @@ function ViewerContent({ photo }: { photo: Photo }): ReactElement {
             isMarkupVisible={isMarkupVisible}
             viewport={controller.viewport}
             onLoadError={() => setIsPhotoAvailable(false)}
+            recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
           />
         </View>
       </GestureDetector>

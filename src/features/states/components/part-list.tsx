@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { revokeSnackbarAction, showSnackbar, type SnackbarAction } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { useAppServices } from '@/db/app-services';
 import { useQuery } from '@/db/use-query';
@@ -36,6 +36,10 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
       ? storedParts
       : [...storedParts, { id: editedPartId, stateId, name: '', quantity: 1, note: null }];
 
+  // Once the list is closed, its state can be merged away or the guide reset, which Undo ignores.
+  const [undoAction, setUndoAction] = useState<SnackbarAction>();
+  useEffect(() => undoAction && (() => revokeSnackbarAction(undoAction)), [undoAction]);
+
   function addPart(): void {
     setRequestedPartId(crypto.createUuid());
   }
@@ -51,8 +55,9 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
     const { result: deletedPart } = runTransaction(transaction => deletePart(transaction, partId));
     setRequestedPartId(undefined);
     if (deletedPart) {
-      const undoAction = { label: 'Undo', onPress: () => undoDeletion(deletedPart) };
-      showSnackbar(`${deletedPart.part.name} deleted`, undoAction);
+      const action = { label: 'Undo', onPress: () => undoDeletion(deletedPart) };
+      setUndoAction(action);
+      showSnackbar(`${deletedPart.part.name} deleted`, action);
     }
   }
 

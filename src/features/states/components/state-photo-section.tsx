@@ -25,11 +25,19 @@ const MIN_PHOTO_HEIGHT_PX = 220;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
 const GUTTER_WIDTH_PX = 16;
 
-export function StatePhotoSection({ state }: { state: StateWithoutText }): ReactElement | null {
+interface StatePhotoSectionProps {
+  state: StateWithoutText;
+  initialSlot?: PhotoSlot;
+}
+
+export function StatePhotoSection({
+  state,
+  initialSlot = 'primary'
+}: StatePhotoSectionProps): ReactElement | null {
   const navigation = useAppNavigation();
   const windowSize = useWindowDimensions();
   const photos = useQuery(getStatePhotos, state.id);
-  const [requestedSlot, setRequestedSlot] = useState<PhotoSlot>('primary');
+  const [requestedSlot, setRequestedSlot] = useState(initialSlot);
   const actions = useSlotActions(state, setRequestedSlot);
   const slot = photos[requestedSlot] ? requestedSlot : 'primary';
   const photo = photos[slot];

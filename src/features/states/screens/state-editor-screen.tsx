@@ -67,8 +67,8 @@ export function StateEditorScreen({
 
   return (
     <ScrollScreen>
-      <StateHeader state={state} onOpenState={stateId => navigation.setParams({ stateId })} />
-      <StatePhotoSection key={state.id} state={state} />
+      <StateHeader state={state} onOpenState={stateId => navigation.replaceParams({ stateId })} />
+      <StatePhotoSection key={state.id} state={state} initialSlot={route.params.slot} />
       <StateDetailsForm projectId={state.projectId} stateId={state.id} />
     </ScrollScreen>
   );

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useAppServices } from '@/db/app-services';
+import { findPhotoSlot } from '@/features/markup/markup.repository';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
+
+/** Opens the state editor on the photo's slot, where the photo can be replaced or removed. */
+export function ReplacePhotoButton({ photoId }: { photoId: string }): ReactElement {
+  const { store } = useAppServices();
+  const navigation = useAppNavigation();
+
+  function openStateEditor(): void {
+    const photoSlot = findPhotoSlot(store.database, photoId);
+    if (photoSlot === undefined) {
+      return;
+    }
+    if (navigation.getState().routes.at(-2)?.name === 'StateEditor') {
+      navigation.popTo('StateEditor', photoSlot);
+    } else {
+      navigation.navigate('StateEditor', photoSlot);
+    }
+  }
+
+  return (
+    <Button label="Replace photo" variant="secondary" size="small" onPress={openStateEditor} />
+  );
+}
