@@ -4,18 +4,18 @@ import which from 'which';
 const PREVIEW_PORT = 8082;
 
 // PREVIEW_URL names a running preview to test; without it, Playwright starts one.
-const { CHROMIUM_PATH = 'chromium', PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // The first test also waits for Metro to build the bundle.
+  globalSetup: PREVIEW_URL ? undefined : './tests/e2e/support/global-setup.ts',
   timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {
     baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
     launchOptions: {
-      executablePath: which.sync(CHROMIUM_PATH),
+      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
       // Hinting rounds glyph widths to whole pixels, which a phone does not do.
       args: ['--font-render-hinting=none', '--disable-lcd-text']
     },

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { test } from '@tests/e2e/support/fixtures';
 import {
   dragOnCanvas,
@@ -8,11 +6,8 @@ import {
   tapCanvas
 } from '@tests/e2e/support/markup-actions';
 import { openAppWithSamples } from '@tests/e2e/support/preview-actions';
+import { clickButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('photo viewer and markup editor', async ({ page }) => {
   await openAppWithSamples(page);

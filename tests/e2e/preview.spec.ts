@@ -1,0 +1,45 @@
+import { expect, type Page } from '@playwright/test';
+
+import { test } from '@tests/e2e/support/fixtures';
+
+/** Opens the shell, closes the safety notice and returns the app's frame. */
+async function openShell(page: Page) {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/');
+  const app = page.getByTitle('Putback').contentFrame();
+  await app.getByRole('button', { name: 'I understand' }).click({ timeout: 60_000 });
+  return app;
+}
+
+async function clickAndWaitForReload(page: Page, name: string) {
+  const reload = page.waitForEvent('load', { timeout: 120_000 });
+  await page.getByRole('button', { name }).click({ noWaitAfter: true });
+  await reload;
+}
+
+test('a narrow window shows the app without the control panel', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'I understand' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Volume up' })).toBeHidden();
+});
+
+test('Load sample projects adds a teardown and a build', async ({ page }) => {
+  const app = await openShell(page);
+
+  await clickAndWaitForReload(page, 'Load sample projects');
+
+  await expect(app.getByText('Portable radio').first()).toBeVisible();
+  await expect(app.getByText('Six-key keypad')).toBeVisible();
+});
+
+test('Reset data restores a fresh install', async ({ page }) => {
+  const app = await openShell(page);
+  await clickAndWaitForReload(page, 'Load sample projects');
+  page.once('dialog', dialog => dialog.accept());
+
+  await clickAndWaitForReload(page, 'Reset data');
+
+  await expect(app.getByRole('button', { name: 'I understand' })).toBeVisible();
+  await expect(app.getByText('No projects yet')).toBeVisible();
+});
