@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '@tests/e2e/support/fixtures';
+import { openApp, updatePreviewSettings } from '@tests/e2e/support/preview-actions';
+import { createProject, getButton } from '@tests/e2e/support/user-actions';
+import { addEvenMarkers, dragTimelineTo, importVideo } from '@tests/e2e/video/review-actions';
+import { generateTeardownVideo, type VideoFile } from '@tests/e2e/video/teardown-video';
+import { captureScreen } from '@tests/screenshots/support/capture-screen';
+
+/** No element reports that the filmstrip and the row thumbnails are decoded. */
+const DECODE_DELAY_MS = 2500;
+
+async function captureAfterDecoding(page: Page, name: string) {
+  await page.getByText('Comparing frames…').first().waitFor({ state: 'detached', timeout: 60_000 });
+  await page.waitForTimeout(DECODE_DELAY_MS);
+  await captureScreen(page, `video/${name}`);
+}
+
+/** Blocks frame decoding, so that the task behind `buttonName` stays in progress for the capture. */
+async function captureTask(page: Page, buttonName: string, name: string) {
+  const gate = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    window.createImageBitmap = new Proxy(window.createImageBitmap, {
+      apply: (target, _, args) => promise.then(() => Reflect.apply(target, window, args))
+    });
+    return { open: resolve };
+  });
+  await getButton(page, buttonName).click();
+  await captureScreen(page, `video/${name}`);
+  await gate.evaluate(({ open }) => open());
+}
+
+async function openReview(page: Page, video: VideoFile) {
+  await openApp(page);
+  await createProject(page, 'Kitchen radio');
+  await importVideo(page, video);
+}
+
+test('landscape video', async ({ browser, page }) => {
+  await openReview(
+    page,
+    await generateTeardownVideo(browser, { width: 960, height: 540, stateCount: 6 })
+  );
+  await captureAfterDecoding(page, 'review-empty');
+
+  await dragTimelineTo(page, 0.28);
+  await getButton(page, 'Add marker').click();
+  await captureAfterDecoding(page, 'review-first-marker');
+  await captureTask(page, 'Suggest markers', 'review-scanning');
+  await getButton(page, 'Accept all').waitFor({ timeout: 60_000 });
+  await captureAfterDecoding(page, 'review-suggestions');
+
+  await getButton(page, 'Accept all').click();
+  await dragTimelineTo(page, 0.66);
+  await captureAfterDecoding(page, 'review-markers');
+
+  await getButton(page, 'Zoom timeline').click();
+  await captureScreen(page, 'video/review-zoom-menu');
+  await page.getByRole('menuitem', { name: 'Show 10 seconds' }).click();
+  await getButton(page, 'Delete marker 1').click();
+  await captureAfterDecoding(page, 'review-zoomed');
+
+  await updatePreviewSettings(page, { isStorageFull: true });
+  await getButton(page, 'Extract 5 states').click();
+  await captureScreen(page, 'video/review-storage-full');
+  await getButton(page, 'OK').click();
+  await updatePreviewSettings(page, { isStorageFull: false });
+  await captureTask(page, 'Extract 5 states', 'review-extracting');
+
+  await getButton(page, '2. State 2').click();
+  await getButton(page, 'Watch video').click();
+  await getButton(page, 'Pause').click();
+  await captureAfterDecoding(page, 'playback');
+
+  await page.getByLabel(/back$/i).last().click();
+  await page.evaluate(async () => {
+    const documents = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle('documents');
+    await documents.removeEntry('videos', { recursive: true });
+  });
+  await getButton(page, 'Watch video').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'video/missing');
+  await getButton(page, 'Delete video').click();
+  await captureScreen(page, 'video/delete-dialog');
+});
+
+test('hand-held portrait video', async ({ browser, page }) => {
+  const script = { width: 540, height: 960, stateCount: 3, isHandHeld: true };
+  await openReview(page, await generateTeardownVideo(browser, script));
+
+  await getButton(page, 'Suggest markers').click();
+  await page.getByText('No steady moments found').waitFor({ timeout: 60_000 });
+  await captureAfterDecoding(page, 'review-hand-held');
+
+  await getButton(page, 'Dismiss notice').click();
+  await addEvenMarkers(page, 3);
+  await captureAfterDecoding(page, 'review-portrait');
+
+  await getButton(page, 'Enlarge video').click();
+  await captureScreen(page, 'video/review-enlarged');
+
+  await getButton(page, 'Review options').click();
+  await captureScreen(page, 'video/review-menu');
+  await page.getByRole('menuitem', { name: 'Discard review' }).click();
+  await captureScreen(page, 'video/review-discard-dialog');
+});
