@@ -128,8 +128,6 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
       <Sheet
         isOpen={extraction.isRunning}
         title={`Extracting ${formatCount(markers.length, 'state')}`}
-        canSwipeToClose={false}
-        onClose={extraction.cancel}
       >
         <TaskProgressView
           label="Saving a photo for each marker"

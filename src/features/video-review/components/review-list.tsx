@@ -54,7 +54,11 @@ export function ReviewList({
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     }
   });
-  useEffect(() => scrollToItem(editing.selectedId), [editing.selectedId]);
+  useEffect(() => {
+    // A list that has just mounted has no row layouts until the next frame.
+    const frameId = requestAnimationFrame(() => scrollToItem(editing.selectedId));
+    return () => cancelAnimationFrame(frameId);
+  }, [editing.selectedId]);
 
   useEffect(() => {
     if (isScanning) {
