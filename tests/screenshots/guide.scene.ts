@@ -5,6 +5,8 @@ import {
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
 import { clickButton, createProject, getVisibleText } from '@tests/e2e/support/user-actions';
+import { addEvenMarkers, importVideo } from '@tests/e2e/video/review-actions';
+import { generateTeardownVideo } from '@tests/e2e/video/teardown-video';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 test('following a teardown', async ({ page }) => {
@@ -13,7 +15,7 @@ test('following a teardown', async ({ page }) => {
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'guide/step');
 
-  await clickButton(page, 'Step 7, to do');
+  await clickButton(page, 'Step 6, to do');
   await clickButton(page, 'Pin 1');
   await captureScreen(page, 'guide/other-step-with-highlight');
   await clickButton(page, 'Back to step 3');
@@ -77,6 +79,18 @@ test('following portrait photos, without text and with long text', async ({ page
 
   await clickButton(page, 'Done, next');
   await captureScreen(page, 'guide/finished-portrait');
+});
+
+test('following the frames of a video', async ({ browser, page }) => {
+  const video = await generateTeardownVideo(browser, { stateCount: 2, secondsPerState: 3 });
+  await openApp(page);
+  await createProject(page, 'Kitchen radio');
+  await importVideo(page, video);
+  await addEvenMarkers(page, 2);
+  for (const name of ['Extract 2 states', 'Follow guide', 'Start', 'Done, next']) {
+    await clickButton(page, name);
+  }
+  await captureScreen(page, 'guide/step-from-video');
 });
 
 test('overlay camera', async ({ page }) => {

@@ -21,7 +21,7 @@ export async function selectGuideOption(label: string) {
 /** Returns the paths, relative to the document directory, that photo views have loaded. */
 export function listLoadedPhotoPaths({ includeHiddenElements = false } = {}) {
   return screen
-    .getAllByLabelText(/photo of step|^Target photo$/, { includeHiddenElements })
+    .getAllByLabelText(/\w photo of step|^Target photo$/, { includeHiddenElements })
     .flatMap(view => view.findAllByType(Image))
     .map(image => image.props.source.uri.replace('file:///documents/', ''));
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import type { CapturedState } from '@/db/schema/state-tables';
 import { StepPager } from '@/features/guide/components/step-pager';
 import { StepPhotoButtons } from '@/features/guide/components/step-photo-buttons';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
 import type { StepSelection } from '@/features/guide/hooks/use-step-selection';
+import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
@@ -26,15 +26,13 @@ export function StepPhotoArea({
   ...pagerProps
 }: StepPhotoAreaProps): ReactElement | null {
   const { progress, stepIndex } = pagerProps;
-  const { photos, slot, pins, highlightedPartId } = selection;
+  const { photos, slot, highlightedPartId } = selection;
   const navigation = useAppNavigation();
   const previousPhoto = useStepPhoto(progress, stepIndex - 1);
   const photo = photos[slot];
   if (photo === undefined) {
     return null;
   }
-  // The buttons cover the photo's corners, where screws often are.
-  const areButtonsHidden = pins.some(pin => pin.partId === highlightedPartId && pin.slot === slot);
 
   return (
     <View className="bg-muted flex-1">
@@ -45,23 +43,14 @@ export function StepPhotoArea({
         previousPhoto={previousPhoto}
         highlightedPartId={highlightedPartId}
         onPhotoPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
-        recoveryActions={
-          <Button
-            label="Replace photo"
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('StateEditor', { stateId: state.id })}
-          />
-        }
+        recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
       />
-      {!areButtonsHidden && (
-        <StepPhotoButtons
-          state={state}
-          stepIndex={stepIndex}
-          photo={photo}
-          previousPhoto={slot === 'primary' ? previousPhoto : undefined}
-        />
-      )}
+      <StepPhotoButtons
+        state={state}
+        stepIndex={stepIndex}
+        photo={photo}
+        previousPhoto={slot === 'primary' ? previousPhoto : undefined}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ChipButton } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,11 +9,19 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Photo } from '@/db/schema/project-tables';
 import type { CapturedState } from '@/db/schema/state-tables';
+import { useQuery } from '@/db/use-query';
+import { ANCHORS, layOutPhotoButtons } from '@/features/guide/photo-button-layout';
+import { usePhotoLayout } from '@/features/markup/hooks/use-photo-layout';
+import { getMarks } from '@/features/markup/markup.repository';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 // The Before thumbnail has a fixed width.
 const MAX_FONT_SCALE = 1.2;
+
+const FULL_SCREEN_BUTTON = { width: 48, height: 48, preferredAnchor: ANCHORS.topRight };
+const BEFORE_BUTTON = { width: 60, height: 64, preferredAnchor: ANCHORS.bottomLeft };
+const VIDEO_BUTTON = { width: 124, height: 48, preferredAnchor: ANCHORS.bottomRight };
 
 interface StepPhotoButtonsProps {
   state: CapturedState;
@@ -21,7 +30,7 @@ interface StepPhotoButtonsProps {
   previousPhoto: Photo | undefined;
 }
 
-/** The buttons in the corners of a step's photo. */
+/** The buttons over a step's photo, positioned so that they do not cover its marks. */
 export function StepPhotoButtons({
   state,
   stepIndex,
@@ -30,20 +39,35 @@ export function StepPhotoButtons({
 }: StepPhotoButtonsProps): ReactElement {
   const navigation = useAppNavigation();
   const { sourceVideoId: videoSourceId, sourceTimeMs: timeMs } = state;
+  const marks = useQuery(getMarks, photo.id);
+  const { layout, measureContainer } = usePhotoLayout(photo);
+  const isMeasured = layout.fitted.width > 0;
+  const [fullScreenBounds, beforeBounds, videoBounds] = layOutPhotoButtons(
+    [FULL_SCREEN_BUTTON, BEFORE_BUTTON, VIDEO_BUTTON],
+    isMeasured ? marks : [],
+    layout
+  );
 
   return (
-    <>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-0"
+      style={{ opacity: isMeasured ? 1 : 0 }}
+      onLayout={measureContainer}
+    >
       <IconButton
         icon={Maximize2}
         label="View full screen"
         variant="overlay"
-        className="absolute top-4 right-2"
+        className="absolute"
+        style={{ left: fullScreenBounds.x, top: fullScreenBounds.y }}
         onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
       />
       {previousPhoto && (
         <Touchable
           aria-label={`Before: photo of step ${stepIndex}`}
-          className="absolute bottom-4 left-2 w-15 overflow-hidden rounded-md border-2 border-white bg-black"
+          style={{ left: beforeBounds.x, top: beforeBounds.y, width: beforeBounds.width }}
+          className="absolute overflow-hidden rounded-md border-2 border-white bg-black"
           onPress={() => navigation.navigate('PhotoViewer', { photoId: previousPhoto.id })}
         >
           <PhotoThumbnail
@@ -65,10 +89,15 @@ export function StepPhotoButtons({
           icon={Play}
           label="Watch video"
           variant="overlay"
-          className="absolute right-2 bottom-2"
+          className="absolute"
+          // Large text widens the chip towards the centre.
+          style={{
+            right: layout.container.width - videoBounds.x - videoBounds.width,
+            top: videoBounds.y
+          }}
           onPress={() => navigation.navigate('VideoPlayback', { videoSourceId, timeMs })}
         />
       )}
-    </>
+    </View>
   );
 }
