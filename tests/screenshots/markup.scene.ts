@@ -5,7 +5,7 @@ import {
   openSampleState,
   tapCanvas
 } from '@tests/e2e/support/markup-actions';
-import { openAppWithSamples } from '@tests/e2e/support/preview-actions';
+import { openAppWithSamples, reloadApp } from '@tests/e2e/support/preview-actions';
 import { clickButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
@@ -61,5 +61,16 @@ test.describe('missing photo file', () => {
     await captureScreen(page, 'markup/photo-missing');
     await clickButton(page, 'Markup');
     await captureScreen(page, 'markup/editor-photo-missing');
+
+    await reloadApp(page);
+    await clickButton(page, 'Continue');
+    await captureScreen(page, 'guide/step-photo-missing');
+    await clickButton(page, 'Overlay');
+    await captureScreen(page, 'guide/overlay-photo-missing');
+    await clickButton(page, 'Close');
+    for (let stepNumber = 3; stepNumber <= 7; stepNumber += 1) {
+      await clickButton(page, 'Done, next');
+    }
+    await captureScreen(page, 'guide/finished-photo-missing');
   });
 });

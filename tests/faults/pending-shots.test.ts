@@ -1,0 +1,91 @@
+import { runStartupTasks } from '@/app/use-startup-tasks';
+import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
+import { findPhoto } from '@/features/photos/photo.repository';
+import { failCalls } from '@tests/features/recording/recorder-fixture';
+import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
+import type { TestAppServices } from '@tests/support/create-test-app-services';
+import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
+import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
+import { createTestJpeg } from '@tests/support/test-images';
+
+import { launchServices } from './populated-device';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** The project has two states whose photos are 48 px wide. Shots go between them. */
+function createSession() {
+  const { services, projectId } = createProjectFixture(2);
+
+  async function takeShot(width = 10) {
+    jest.advanceTimersByTime(1000);
+    services.camera.queuedPictures.push(createTestJpeg({ width }));
+    const pictureUri = await services.camera.takePicture();
+
+    return storePendingShot(services, pictureUri, { projectId, followingStateCount: 1 });
+  }
+
+  return { services, takeShot };
+}
+
+function listPhotoWidths(services: TestAppServices) {
+  return getStoredStates(services).map(
+    state => findPhoto(services.store.database, state.primaryPhotoId)?.width
+  );
+}
+
+it('saves the queued shots in order at their insertion point after a kill', async () => {
+  const { services, takeShot } = createSession();
+  await takeShot(10);
+  await takeShot(20);
+
+  const nextServices = await launchServices(
+    relaunchServices(services, { movesDocumentDirectory: true })
+  );
+
+  expect(listPhotoWidths(nextServices)).toEqual([48, 10, 20, 48]);
+  expectConsistentStorage(nextServices);
+});
+
+it('keeps a shot through a launch on full storage', async () => {
+  const { services, takeShot } = createSession();
+  await takeShot();
+  services.storage.setFreeSpace(0);
+  const fullLaunch = await launchServices(relaunchServices(services));
+  fullLaunch.storage.setFreeSpace(1_000_000_000);
+
+  const nextServices = await launchServices(relaunchServices(fullLaunch));
+
+  expect(listPhotoWidths(nextServices)).toEqual([48, 10, 48]);
+});
+
+it('does not save a shot again when its file cannot be deleted', async () => {
+  const { services, takeShot } = createSession();
+  failCalls(services, 'deleteFile');
+  await savePendingShot(services, await takeShot());
+  const nextLaunch = relaunchServices(services);
+  jest.spyOn(nextLaunch.files, 'deleteFile').mockRejectedValue(new Error('I/O error'));
+
+  const nextServices = await launchServices(nextLaunch);
+
+  expect(listPhotoWidths(nextServices)).toEqual([48, 10, 48]);
+});
+
+it('leaves a shot of the current launch to its queue', async () => {
+  const { services, takeShot } = createSession();
+  const shot = await takeShot();
+
+  await runStartupTasks(services);
+  await savePendingShot(services, shot);
+
+  expect(listPhotoWidths(services)).toEqual([48, 10, 48]);
+});
+
+it('keeps a shot after the database is lost', async () => {
+  const { services, takeShot } = createSession();
+  const shot = await takeShot();
+
+  const nextServices = await launchServices(createTestServices({ storage: services.storage }));
+
+  expect(listMediaPaths(nextServices)).toContain(shot.path);
+});
