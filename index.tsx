@@ -1,12 +1,13 @@
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { App } from '@/app/app';
 import { createDeviceServices } from '@/platform/device/create-device-services';
 
-const services = createDeviceServices();
-
 function DeviceApp(): ReactElement {
+  // Android keeps the JavaScript runtime between activities, and each has its own launch file.
+  const [services] = useState(createDeviceServices);
+
   return <App services={services} />;
 }
 
