@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
@@ -11,11 +12,9 @@ import { ModalHost } from '@/components/ui/modal-host';
 import { IncomingFileListener } from '@/features/project-files/components/incoming-file-listener';
 import { useFocusedColorScheme } from '@/navigation/dark-screen';
 import { getNavigationTheme } from '@/navigation/navigation-theme';
-import { useScopedColorScheme } from '@/theme/color-scheme';
 import { THEME_COLORS } from '@/theme/colors';
 
 export function AppShell(): ReactElement {
-  const systemColorScheme = useScopedColorScheme();
   const focusedColorScheme = useFocusedColorScheme();
   useStartupTasks();
 
@@ -24,11 +23,18 @@ export function AppShell(): ReactElement {
     void SystemUI.setBackgroundColorAsync(THEME_COLORS[focusedColorScheme].background);
   }, [focusedColorScheme]);
 
+  // iOS copies each placeholder to this cache, whatever its `cachePolicy`, and the copy would
+  // outlive a deleted photo.
+  useEffect(() => {
+    void Image.clearDiskCache();
+  }, []);
+
   return (
     <>
       <StatusBar style={focusedColorScheme === 'dark' ? 'light' : 'dark'} />
       <ErrorBoundary FallbackComponent={RenderFailureScreen}>
-        <NavigationContainer theme={getNavigationTheme(systemColorScheme)}>
+        {/* iOS takes the appearance of its header buttons from this theme. */}
+        <NavigationContainer theme={getNavigationTheme(focusedColorScheme)}>
           <ModalHost>
             <RootNavigator />
           </ModalHost>

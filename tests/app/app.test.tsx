@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import * as stateList from '@/features/home/state-list.repository';
 import { createGuide } from '@tests/features/guide/guide-fixture';
@@ -50,4 +51,24 @@ it('returns to the projects list after a screen fails to render', async () => {
   await pressButton('Back to projects');
 
   expect(screen.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+});
+
+it('gives the native header of a dark screen the dark interface style', async () => {
+  const { services, projectId } = createGuide();
+  const app = await renderApp(services);
+
+  await app.openScreen('PhotoCapture', { projectId });
+
+  const headers = screen.UNSAFE_root.findAll(
+    node => String(node.type) === 'RNSScreenStackHeaderConfig'
+  );
+  expect(headers.at(-1)?.props.userInterfaceStyle).toBe('dark');
+});
+
+it('clears the image disk cache at launch', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+  await renderApp();
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
