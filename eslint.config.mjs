@@ -119,6 +119,14 @@ export default defineConfig([
         'error',
         { property: 'toSorted', message: 'Hermes lacks Array.prototype.toSorted.' },
         { property: 'throwIfAborted', message: "React Native's AbortSignal lacks throwIfAborted." }
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ScrollView|FlatList|VirtualizedList)$/]:has(> JSXAttribute[name.name="style"]) > JSXAttribute[name.name="className"]',
+          message: 'On a phone, NativeWind drops the className of a scroll view that has a style.'
+        }
       ]
     }
   },

@@ -61,7 +61,7 @@ function MenuContent({ actions }: Pick<ActionMenuProps, 'actions'>): ReactElemen
   useModalRegistration();
 
   return (
-    <DropdownMenu.Overlay style={StyleSheet.absoluteFill}>
+    <DropdownMenu.Overlay style={styles.overlay}>
       <DropdownMenu.Content
         align="end"
         insets={{
@@ -106,3 +106,8 @@ function MenuItem({ label, icon, onSelect, isDestructive, disabled }: MenuAction
     </DropdownMenu.Item>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android, Gesture Handler passes touches through a view whose background is fully transparent.
+  overlay: { ...StyleSheet.absoluteFill, backgroundColor: '#00000001' }
+});

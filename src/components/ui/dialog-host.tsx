@@ -64,8 +64,11 @@ function Dialog({
           </AlertDialog.Description>
         </ScrollView>
         <ScrollView
-          className="shrink-0 grow-0"
-          style={{ maxHeight: windowHeight * MAX_BUTTONS_HEIGHT_FRACTION }}
+          style={{
+            flexGrow: 0,
+            flexShrink: 0,
+            maxHeight: windowHeight * MAX_BUTTONS_HEIGHT_FRACTION
+          }}
           alwaysBounceVertical={false}
           contentContainerClassName="gap-2 px-5 pb-5"
         >

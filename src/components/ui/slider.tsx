@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useThemeColors } from '@/theme/color-scheme';
 
@@ -45,4 +45,7 @@ export function Slider({
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: 48 } });
+const styles = StyleSheet.create({
+  // This styles a wrapper. Android's control is only as high as its thumb unless a row stretches it.
+  slider: { height: 48, ...Platform.select({ android: { flexDirection: 'row' } }) }
+});
