@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Text } from '@/components/ui/text';
@@ -10,6 +10,11 @@ import { ControlsLayout } from '@/features/recording/components/controls-layout'
 import { getRecordableMinutes } from '@/features/recording/recording-space';
 import { formatCount } from '@/lib/text';
 
+// Android's camera records in the interface's orientation, which is locked to portrait.
+const SETUP_HINT =
+  Platform.OS === 'android'
+    ? 'Prop your phone upright, then press Record'
+    : 'Prop up your phone, then press Record';
 const NO_SPACE_WARNING = {
   title: 'Not enough storage to record',
   hint: 'Free up some space on this phone first'
@@ -58,7 +63,7 @@ export function IdleControls({
         {warning?.title ?? capacity}
       </Text>
       <Text variant="small" tone="muted" className="mt-0.5 text-center">
-        {warning?.hint ?? 'Prop up your phone, then press Record'}
+        {warning?.hint ?? SETUP_HINT}
       </Text>
     </>
   );
