@@ -17,7 +17,7 @@ export interface TimelineMarker extends Marker {
 type NewMarker = Pick<TimelineMarker, 'id' | 'draftId' | 'timeMs'> &
   Partial<Pick<Marker, 'usesExactFrame' | 'sharpestDeltaMs'>>;
 
-export interface MarkerPlacement {
+interface MarkerPlacement {
   /** The placed marker, or the existing marker into which it merged. */
   markerId: string;
   isMerged: boolean;

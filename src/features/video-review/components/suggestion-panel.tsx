@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { Suggestions } from '@/features/video-review/hooks/use-suggestions';
 import type { EmptyScanOutcome } from '@/features/video-review/suggestion-scan.service';
+import { calculateProgressPercent } from '@/lib/progress-percent';
 import { formatCount } from '@/lib/text';
 
 const SCAN_LABEL = 'Looking for states';
@@ -70,12 +71,12 @@ export function SuggestionPanel({
 
   if (scan.isRunning) {
     const percent = scan.progress
-      ? (scan.progress.completedCount * 100) / scan.progress.totalCount
+      ? calculateProgressPercent(scan.progress.completedCount, scan.progress.totalCount)
       : 0;
     return (
       <Panel
         title={SCAN_LABEL}
-        message={`${Math.floor(percent)}% · ${timesMs.length} found`}
+        message={`${percent}% · ${timesMs.length} found`}
         actions={
           <Button
             label="Cancel"
