@@ -4,6 +4,7 @@ import { MAX_PHOTO_EDGE_PX } from '@/db/schema/limits';
 import type { Photo } from '@/db/schema/project-tables';
 import type { Transaction } from '@/db/transaction';
 import { limitLongEdge } from '@/lib/image-size';
+import { assertCompleteJpeg } from '@/lib/jpeg';
 import { discardCacheFile, resolveDocumentUri } from '@/platform/file-locations';
 import type { CryptoService } from '@/platform/services/crypto';
 import type { FileService } from '@/platform/services/files';
@@ -49,11 +50,8 @@ async function writeJpeg(
     throw error;
   }
 
-  // Android's encoder reports success after a partial write.
   const content = await files.readBytes(destinationUri);
-  if (content[content.length - 2] !== 0xff || content[content.length - 1] !== 0xd9) {
-    throw new Error(`${path} has no JPEG end marker after ${content.length} bytes`);
-  }
+  assertCompleteJpeg(content, destinationUri);
   return { width, height, content };
 }
 

@@ -11,32 +11,45 @@ import type { Photo } from '@/db/schema/project-tables';
 import type { Markup } from '@/db/schema/state-tables';
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
 import { getMarks } from '@/features/markup/markup.repository';
+import { encodeJpeg } from '@/features/photos/jpeg-encoding.service';
 import { THUMBNAIL_EDGE_PX } from '@/features/photos/photo-file.service';
 import type { PrintedPhotoLimits } from '@/features/print/print-limits';
 import { limitLongEdge } from '@/lib/image-size';
-import { discardCacheFile, resolveDocumentUri } from '@/platform/file-locations';
+import { resolveDocumentUri } from '@/platform/file-locations';
 
+const INTERMEDIATE_JPEG_QUALITY = 0.95;
 const JPEG_QUALITY_PERCENT = 75;
 /** The factor by which a photo shrinks each time its encoding exceeds the limit. */
 const EDGE_REDUCTION = 0.85;
 
-/** Skia decodes only at full size, so this shrinks the photo first. Null if it is unreadable. */
-async function readSmallJpeg(
+/** Resolves with null when the stored photo is unreadable. */
+async function downscalePhoto(
   { files, images }: AppServices,
   photo: Photo,
   maxEdgePx: number
 ): Promise<Uint8Array | null> {
-  if (maxEdgePx <= THUMBNAIL_EDGE_PX) {
-    return files.readBytes(resolveDocumentUri(files, photo.thumbnailPath)).catch(() => null);
-  }
   const image = await images.decodeImage(resolveDocumentUri(files, photo.path)).catch(() => null);
   if (image === null) {
     return null;
   }
-  const { uri } = await image
-    .encodeToFile({ format: 'jpeg', quality: 0.95, size: limitLongEdge(image, maxEdgePx) })
-    .finally(() => image.release());
-  return files.readBytes(uri).finally(() => discardCacheFile(files, uri));
+  const settings = { maxEdgePx, quality: INTERMEDIATE_JPEG_QUALITY };
+  const { content } = await encodeJpeg(files, image, settings).finally(() => image.release());
+  return content;
+}
+
+/** Skia decodes only at full size, so it gets the thumbnail or a downscaled copy. */
+function readSmallJpeg(
+  services: AppServices,
+  photo: Photo,
+  maxEdgePx: number
+): Promise<Uint8Array | null> {
+  if (maxEdgePx > THUMBNAIL_EDGE_PX) {
+    return downscalePhoto(services, photo, maxEdgePx);
+  }
+  const thumbnailUri = resolveDocumentUri(services.files, photo.thumbnailPath);
+  return services.files
+    .readBytes(thumbnailUri)
+    .catch(() => downscalePhoto(services, photo, maxEdgePx));
 }
 
 function encodeMarkedImage(image: SkImage, marks: Markup[], maxEdgePx: number): string {

@@ -3,26 +3,10 @@ import { imageSize } from 'image-size';
 import type { ManifestPhoto } from '@/features/project-files/manifest/manifest.schema';
 import { ProjectFileError } from '@/features/project-files/project-file-error';
 import type { Size } from '@/lib/image-size';
+import { hasJpegEndMarker } from '@/lib/jpeg';
 import type { CryptoService } from '@/platform/services/crypto';
 
-const MARKER_PREFIX = 0xff;
-const START_OF_SCAN = 0xda;
-const END_OF_IMAGE = 0xd9;
 const TRANSPOSING_ORIENTATIONS = [5, 6, 7, 8];
-
-/**
- * Decoders accept a truncated JPEG. The end marker must follow the last scan, because an EXIF
- * thumbnail has one of its own; a camera's trailer may follow it.
- */
-export function hasJpegEndMarker(content: Uint8Array): boolean {
-  for (let offset = content.length - 2; offset >= 0; offset--) {
-    const marker = content[offset] === MARKER_PREFIX ? content[offset + 1] : null;
-    if (marker === END_OF_IMAGE || marker === START_OF_SCAN) {
-      return marker === END_OF_IMAGE;
-    }
-  }
-  return false;
-}
 
 /** Returns the size after EXIF orientation, or null when `content` is not a JPEG. */
 function readJpegSize(content: Uint8Array): Size | null {
