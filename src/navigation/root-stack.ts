@@ -13,7 +13,8 @@ export type RootStackParamList = {
   Settings: undefined;
   About: undefined;
   Licenses: undefined;
-  ImportProject: { file: ExternalFile };
+  /** The screen sets `isRejected` once it has nothing to lose, so that another file can replace it. */
+  ImportProject: { file: ExternalFile; isRejected?: true };
   PrintGuide: { projectId: string };
   /** `stateId` opens that state's step in place of the current step. */
   Guide: { projectId: string; stateId?: string };

@@ -9,7 +9,12 @@ import { getParts } from '@/features/parts/part.repository';
 import { renderGuideDocument } from '@/features/print/document/guide-document';
 import type { PrintablePhoto, PrintableStep } from '@/features/print/document/printable-guide';
 import { OTHER_PHOTO_LIMITS, PRIMARY_PHOTO_LIMITS } from '@/features/print/print-limits';
-import { PAGE_MARGIN_PT, PAPER_SIZES, type PrintSettings } from '@/features/print/print-settings';
+import {
+  PAGE_MARGIN_PT,
+  PAPER_SIZES,
+  type PrintSettings,
+  type StepRange
+} from '@/features/print/print-settings';
 import { renderPrintedPhoto } from '@/features/print/printed-photo.service';
 import { findCoverPhoto } from '@/features/projects/project-cover.repository';
 import { countStates } from '@/features/states/state-order.repository';
@@ -17,6 +22,7 @@ import { findStateAtPosition, getStatePhotos } from '@/features/states/state.rep
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
 import { getExportUri } from '@/platform/export-cache';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
+import type { Database } from '@/platform/services/database';
 
 async function renderStatePhotos(
   services: AppServices,
@@ -66,6 +72,17 @@ async function createGuideHtml(
   return renderGuideDocument({ project, settings, stepCount, coverJpegBase64, steps });
 }
 
+/** Each range of a long guide has its own name, so that one PDF does not replace another. */
+function getPdfName(
+  database: Database,
+  project: Project,
+  { firstStep, lastStep }: StepRange
+): string {
+  const isWholeGuide = firstStep === 1 && lastStep === countStates(database, project.id);
+  // The range comes first because a long file name loses its end.
+  return isWholeGuide ? project.title : `Steps ${firstStep}-${lastStep} of ${project.title}`;
+}
+
 /** Writes the guide as a PDF in the export cache and returns its URI. */
 export function createGuidePdf(
   services: AppServices,
@@ -73,13 +90,13 @@ export function createGuidePdf(
   settings: PrintSettings,
   taskOptions?: TaskOptions
 ): Promise<string> {
-  const { files, printing } = services;
+  const { files, printing, store } = services;
 
   return runWithFreeSpaceCheck(files, async () => {
     const html = await createGuideHtml(services, project, settings, taskOptions);
     const pageSize = PAPER_SIZES[settings.paperName];
     const pdfUri = await printing.createPdf({ html, ...pageSize, marginPt: PAGE_MARGIN_PT });
-    const exportUri = getExportUri(files, project.title, 'pdf');
+    const exportUri = getExportUri(files, getPdfName(store.database, project, settings), 'pdf');
     await files.moveFile(pdfUri, exportUri);
     return exportUri;
   });

@@ -1,7 +1,12 @@
+import prettyBytes from 'pretty-bytes';
+
 import { getParts } from '@/features/parts/part.repository';
-import type { ProjectFileError } from '@/features/project-files/project-file-error';
+import { getExportSummary } from '@/features/project-files/export.repository';
+import { ProjectFileError } from '@/features/project-files/project-file-error';
+import { MAX_FILE_SIZE_BYTES } from '@/features/project-files/project-file-format';
 import { formatStateTitle } from '@/features/states/state-title';
 import { findStateAtPosition } from '@/features/states/state.repository';
+import { StorageFullError } from '@/lib/storage-full-error';
 import type { Database } from '@/platform/services/database';
 
 /** Returns the state's number and, when it has one, its title on the Project screen. */
@@ -17,8 +22,20 @@ function describeState(database: Database, projectId: string, position: number):
 export function describeExportError(
   database: Database,
   projectId: string,
-  { code, location }: ProjectFileError
+  error: unknown
 ): { title: string; message: string } | null {
+  if (error instanceof StorageFullError) {
+    const { sizeBytes } = getExportSummary(database, projectId);
+    const fileSize = prettyBytes(Math.min(sizeBytes, MAX_FILE_SIZE_BYTES));
+    return {
+      title: 'Not enough storage',
+      message: `The file is made on this phone first, which takes more than ${fileSize} of free space. Your project is unchanged. Free up some space, then export again.`
+    };
+  }
+  if (!(error instanceof ProjectFileError)) {
+    return null;
+  }
+  const { code, location } = error;
   if (location.statePosition !== undefined) {
     const problem = code === 'photo-missing' ? 'missing' : 'damaged';
     const state = describeState(database, projectId, location.statePosition);

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunk } from 'es-toolkit/array';
 
+import { insertRows } from '@/db/insert-rows';
 import { photos, projects } from '@/db/schema/project-tables';
 import { markup, parts, states } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
@@ -12,9 +11,6 @@ import { createUniqueTitle } from '@/features/project-files/unique-title';
 import { createSearchText } from '@/lib/search-text';
 import type { Database } from '@/platform/services/database';
 
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 500;
-
 /** A photo whose `path` is in the document directory and no longer in the archive. */
 export type ImportedPhoto = ManifestPhoto & PhotoFile;
 
@@ -22,16 +18,6 @@ export type ImportedPhoto = ManifestPhoto & PhotoFile;
 export function getImportTitle(database: Database, title: string): string {
   const titleRows = database.select({ title: projects.title }).from(projects).all();
   return createUniqueTitle(title, new Set(titleRows.map(row => row.title)));
-}
-
-function insertRows<TTable extends SQLiteTable>(
-  transaction: Transaction,
-  table: TTable,
-  rows: SQLiteInsertValue<TTable>[]
-): void {
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
-    transaction.insert(table).values(batch).run();
-  }
 }
 
 function insertProjectWithPhotos(

@@ -78,6 +78,16 @@ it('prints the picked range of steps', async () => {
   ]);
 });
 
+it('offers no Cancel while the system shares the PDF', async () => {
+  const services = await openPrintScreen();
+  jest.spyOn(services.sharing, 'shareFile').mockReturnValueOnce(new Promise(() => {}));
+
+  await sharePdf();
+
+  expect(screen.getByText('Finishing')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
 it('shares nothing after Cancel', async () => {
   const services = await openPrintScreen();
   const { createPdf } = services.printing;

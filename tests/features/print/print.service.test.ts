@@ -17,7 +17,8 @@ const RGBA_FORMAT = {
 function createFixture(options: ProjectOptions = { states: 1 }) {
   const services = createTestAppServices();
   const project = createProject(services, options);
-  const photo = getStatePhotos(services.store.database, project.states[0].id).primary!;
+  const photos = getStatePhotos(services.store.database, project.states[0].id);
+  const photoUri = resolveDocumentUri(services.files, photos.primary!.path);
 
   async function printGuide(settings: Partial<PrintSettings> = {}) {
     const range = { firstStep: 1, lastStep: project.states.length };
@@ -30,7 +31,7 @@ function createFixture(options: ProjectOptions = { states: 1 }) {
     return services.printing.documents[0].html;
   }
 
-  return { services, photo, photoUri: resolveDocumentUri(services.files, photo.path), printGuide };
+  return { services, photos, photoUri, printGuide };
 }
 
 function findImages(html: string) {
@@ -75,8 +76,8 @@ it('references nothing outside itself', async () => {
 
 it('draws the markup into the printed photo', async () => {
   const photoSize = { width: 400, height: 400 };
-  const { services, photo, printGuide } = createFixture({ states: [{ photoSize }] });
-  createMark(services, photo.id, { color: 'red', x1: 0.55, y1: 0.8, x2: 0.95, y2: 0.8 });
+  const { services, photos, printGuide } = createFixture({ states: [{ photoSize }] });
+  createMark(services, photos.primary!.id, { color: 'red', x1: 0.55, y1: 0.8, x2: 0.95, y2: 0.8 });
 
   const image = decodeImageBytes(Buffer.from(findImages(await printGuide())[1], 'base64'));
 
@@ -101,6 +102,25 @@ it('prints a placeholder for a missing photo', async () => {
   services.storage.removeFile(photoUri);
 
   expect(await printGuide()).toContain('This photo is missing or damaged');
+});
+
+it('prints a tray photo whose thumbnail is missing', async () => {
+  const { services, photos, printGuide } = createFixture({ states: [{ slots: ['tray'] }] });
+  services.storage.removeFile(resolveDocumentUri(services.files, photos.tray!.thumbnailPath));
+
+  expect(findImages(await printGuide())).toHaveLength(3);
+});
+
+it('keeps the PDF of each range of steps under its own name', async () => {
+  const { services, printGuide } = createFixture({ states: 4 });
+
+  await printGuide({ firstStep: 1, lastStep: 2 });
+  await printGuide({ firstStep: 3, lastStep: 4 });
+
+  expect(services.storage.listCachePaths().map(decodeURIComponent)).toEqual([
+    'exports/Steps 1-2 of Desk radio.pdf',
+    'exports/Steps 3-4 of Desk radio.pdf'
+  ]);
 });
 
 it('leaves only the PDF in the cache and no bitmap in memory', async () => {

@@ -35,6 +35,10 @@ export function StepRangePicker({
   return (
     <>
       <SectionHeader title="Steps" />
+      <Text variant="small" tone="muted" className="mb-2">
+        One PDF holds up to {MAX_PRINTED_STEP_COUNT} steps. This guide has {stepCount}, so choose
+        which ones to print.
+      </Text>
       <Card>
         <StepperRow
           label="First step"
@@ -52,10 +56,6 @@ export function StepRangePicker({
           onChange={lastStep => onChange({ firstStep, lastStep })}
         />
       </Card>
-      <Text variant="small" tone="muted" className="mt-2">
-        One PDF holds up to {MAX_PRINTED_STEP_COUNT} steps. This guide has {stepCount}, so print it
-        in several parts.
-      </Text>
     </>
   );
 }

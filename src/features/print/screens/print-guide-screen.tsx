@@ -1,15 +1,11 @@
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { FileExportButtons, FileExportProgress } from '@/components/ui/file-export';
 import { ScrollScreen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { TaskProgressView } from '@/components/ui/task-progress-view';
 import { Text } from '@/components/ui/text';
-import { useAppServices } from '@/db/app-services';
 import { GUIDE_ORDERS } from '@/db/schema/enums';
 import type { Project } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
@@ -35,30 +31,15 @@ const PAPER_OPTIONS = [
 ] as const;
 
 function PrintForm({ project, guide }: { project: Project; guide: StepSequence }): ReactElement {
-  const { sharing } = useAppServices();
   const [settings, setSettings] = useState<PrintSettings>(() => ({
     order: guide.order,
     paperName: getDefaultPaperName(new Intl.DateTimeFormat().resolvedOptions().locale),
     ...getLongestRange(1, guide.stepCount)
   }));
-  const { run, isRunning, progress, cancel } = usePdfExport(project, settings);
-
-  const footer = (
-    <>
-      <Button label="Share PDF" icon={Share} onPress={() => run('shareSheet')} />
-      {sharing.canSaveToDevice && (
-        <Button
-          label="Save to device"
-          icon={Download}
-          variant="secondary"
-          onPress={() => run('device')}
-        />
-      )}
-    </>
-  );
+  const pdfExport = usePdfExport(project, settings);
 
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen footer={<FileExportButtons label="Share PDF" fileExport={pdfExport} />}>
       <Text role="heading" variant="title">
         {project.title}
       </Text>
@@ -66,6 +47,13 @@ function PrintForm({ project, guide }: { project: Project; guide: StepSequence }
         Every step with its photos and notes. If you listed parts, each gets a box to tape it into.
       </Text>
       <PagePreviews projectId={project.id} />
+      {guide.stepCount > MAX_PRINTED_STEP_COUNT && (
+        <StepRangePicker
+          stepCount={guide.stepCount}
+          range={settings}
+          onChange={range => setSettings({ ...settings, ...range })}
+        />
+      )}
       <SectionHeader title="Order" />
       <SegmentedControl
         label="Order"
@@ -80,15 +68,8 @@ function PrintForm({ project, guide }: { project: Project; guide: StepSequence }
         value={settings.paperName}
         onChange={paperName => setSettings({ ...settings, paperName })}
       />
-      {guide.stepCount > MAX_PRINTED_STEP_COUNT && (
-        <StepRangePicker
-          stepCount={guide.stepCount}
-          range={settings}
-          onChange={range => setSettings({ ...settings, ...range })}
-        />
-      )}
-      <Sheet isOpen={isRunning} title="Printable guide">
-        <TaskProgressView label="Making the PDF" progress={progress} onCancel={cancel} />
+      <Sheet isOpen={pdfExport.isRunning} title="Printable guide">
+        <FileExportProgress label="Making the PDF" fileExport={pdfExport} />
       </Sheet>
     </ScrollScreen>
   );

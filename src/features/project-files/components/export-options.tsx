@@ -1,30 +1,31 @@
-import Download from 'lucide-react-native/icons/download';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { FileExport } from '@/components/hooks/use-file-export';
 import { Button } from '@/components/ui/button';
+import { FileExportButtons } from '@/components/ui/file-export';
 import { Notice } from '@/components/ui/notice';
 import { OptionCard } from '@/components/ui/option-card';
 import { SheetFooter } from '@/components/ui/sheet-footer';
-import { useAppServices } from '@/db/app-services';
 import { useQuery } from '@/db/use-query';
 import { getExportSummary } from '@/features/project-files/export.repository';
-import type { ExportDestination } from '@/features/project-files/hooks/use-project-export';
 import { formatFileSummary } from '@/features/project-files/summary-text';
 
 interface ExportOptionsProps {
   projectId: string;
-  onExport: (destination: ExportDestination) => void;
+  fileExport: FileExport;
   onPrint: () => void;
 }
 
-export function ExportOptions({ projectId, onExport, onPrint }: ExportOptionsProps): ReactElement {
-  const { sharing } = useAppServices();
+export function ExportOptions({
+  projectId,
+  fileExport,
+  onPrint
+}: ExportOptionsProps): ReactElement {
   const summary = useQuery(getExportSummary, projectId);
   const [format, setFormat] = useState<'projectFile' | 'pdf'>('projectFile');
   const isProjectFile = format === 'projectFile';
@@ -60,17 +61,8 @@ export function ExportOptions({ projectId, onExport, onPrint }: ExportOptionsPro
         <Notice icon={VideoOff}>Videos and unfinished reviews are left out.</Notice>
       </View>
       <SheetFooter>
-        {isProjectFile && sharing.canSaveToDevice && (
-          <Button
-            label="Save to device"
-            variant="secondary"
-            size="small"
-            icon={Download}
-            onPress={() => onExport('device')}
-          />
-        )}
         {isProjectFile ? (
-          <Button label="Share file" icon={Share} onPress={() => onExport('shareSheet')} />
+          <FileExportButtons label="Share file" fileExport={fileExport} />
         ) : (
           <Button label="Continue" onPress={onPrint} />
         )}

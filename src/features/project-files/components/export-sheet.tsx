@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { FileExportProgress } from '@/components/ui/file-export';
 import { Sheet } from '@/components/ui/sheet';
-import { TaskProgressView } from '@/components/ui/task-progress-view';
 import { ExportOptions } from '@/features/project-files/components/export-options';
 import { useProjectExport } from '@/features/project-files/hooks/use-project-export';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
@@ -14,24 +14,20 @@ interface ExportSheetProps {
 
 export function ExportSheet({ projectId, isOpen, onClose }: ExportSheetProps): ReactElement {
   const navigation = useAppNavigation();
-  const { run, cancel, progress, isRunning, isDelivering } = useProjectExport(projectId, onClose);
+  const fileExport = useProjectExport(projectId, onClose);
 
   function openPrintGuide(): void {
     onClose();
     navigation.navigate('PrintGuide', { projectId });
   }
 
-  // A running export ends only through Cancel, so that a stray tap does not discard it.
+  // The scrim does not close a running export, so that a stray tap does not discard it.
   return (
-    <Sheet isOpen={isOpen} title="Export" onClose={isRunning ? undefined : onClose}>
-      {isRunning ? (
-        <TaskProgressView
-          label={isDelivering ? 'Finishing' : 'Making the project file'}
-          progress={progress}
-          onCancel={isDelivering ? undefined : cancel}
-        />
+    <Sheet isOpen={isOpen} title="Export" onClose={fileExport.isRunning ? undefined : onClose}>
+      {fileExport.isRunning ? (
+        <FileExportProgress label="Making the project file" fileExport={fileExport} />
       ) : (
-        <ExportOptions projectId={projectId} onExport={run} onPrint={openPrintGuide} />
+        <ExportOptions projectId={projectId} fileExport={fileExport} onPrint={openPrintGuide} />
       )}
     </Sheet>
   );

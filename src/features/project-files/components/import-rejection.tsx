@@ -1,6 +1,5 @@
-import { useRoute } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -12,7 +11,6 @@ import {
   describeImportError,
   NOTHING_ADDED_MESSAGE
 } from '@/features/project-files/import-messages';
-import { useRejectedImportKey } from '@/features/project-files/import-navigation';
 
 interface ImportRejectionProps {
   fileName: string;
@@ -21,9 +19,6 @@ interface ImportRejectionProps {
 
 export function ImportRejection({ fileName, error }: ImportRejectionProps): ReactElement {
   const importPicker = useImportPicker();
-  const route = useRoute();
-
-  useEffect(() => useRejectedImportKey.setState(route.key), [route.key]);
 
   return (
     <Screen footer={<Button label="Choose another file" onPress={() => importPicker.run()} />}>

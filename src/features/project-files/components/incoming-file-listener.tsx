@@ -4,10 +4,7 @@ import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useIsModalOpen } from '@/components/ui/modal-stack';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
-import {
-  createOpenImportAction,
-  useRejectedImportKey
-} from '@/features/project-files/import-navigation';
+import { createOpenImportAction } from '@/features/project-files/import-navigation';
 import type { ExternalFile } from '@/platform/services/file-exchange';
 
 /** Another screen on top would interrupt the work of these routes. */
@@ -21,7 +18,6 @@ export function IncomingFileListener(): null {
   const { incomingFiles } = useAppServices();
   const navigation = use(NavigationContainerRefContext);
   const isModalOpen = useIsModalOpen();
-  const rejectedImportKey = useRejectedImportKey();
   const queueRef = useRef<ExternalFile[]>([]);
 
   const openNextFile = useEffectEvent(() => {
@@ -29,7 +25,8 @@ export function IncomingFileListener(): null {
     if (route === undefined || isModalOpen) {
       return;
     }
-    const isBlocked = BLOCKING_ROUTE_NAMES.includes(route.name) && route.key !== rejectedImportKey;
+    const isRejectedImport = route.params !== undefined && 'isRejected' in route.params;
+    const isBlocked = BLOCKING_ROUTE_NAMES.includes(route.name) && !isRejectedImport;
     const file = isBlocked ? undefined : queueRef.current.shift();
     if (file) {
       navigation?.dispatch(createOpenImportAction(route.name, file));
@@ -50,7 +47,7 @@ export function IncomingFileListener(): null {
   }, [incomingFiles]);
 
   useEffect(() => navigation?.addListener('state', () => openNextFile()), [navigation]);
-  useEffect(() => openNextFile(), [isModalOpen, rejectedImportKey]);
+  useEffect(() => openNextFile(), [isModalOpen]);
 
   return null;
 }

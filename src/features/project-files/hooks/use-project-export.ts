@@ -1,23 +1,12 @@
-import { useState } from 'react';
-
 import { useErrorReporter } from '@/components/hooks/use-error-reporter';
-import { useLongTask, type LongTask } from '@/components/hooks/use-long-task';
+import { useFileExport, type FileExport } from '@/components/hooks/use-file-export';
 import { showConfirmDialog, showMessageDialog } from '@/components/ui/dialog';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { describeExportError } from '@/features/project-files/export-messages';
 import { createExportPlan } from '@/features/project-files/export-plan';
 import { exportProject } from '@/features/project-files/export.service';
-import { ProjectFileError } from '@/features/project-files/project-file-error';
 import { PROJECT_FILE_MIME_TYPE } from '@/features/project-files/project-file-format';
-import { throwIfAborted, yieldToEventLoop, type TaskOptions } from '@/lib/long-task';
-
-export type ExportDestination = 'shareSheet' | 'device';
-
-interface ProjectExport extends LongTask<[ExportDestination]> {
-  /** True while the system shares or copies the finished file, which the app cannot cancel. */
-  isDelivering: boolean;
-}
+import { yieldToEventLoop, type TaskOptions } from '@/lib/long-task';
 
 function confirmSmallerPhotos(): Promise<boolean> {
   return showConfirmDialog({
@@ -28,39 +17,23 @@ function confirmSmallerPhotos(): Promise<boolean> {
   });
 }
 
-export function useProjectExport(projectId: string, onDelivered: () => void): ProjectExport {
+export function useProjectExport(projectId: string, onDelivered: () => void): FileExport {
   const services = useAppServices();
-  const { haptics, sharing, store } = services;
+  const { haptics, store } = services;
   const reportError = useErrorReporter();
-  const [isDelivering, setIsDelivering] = useState(false);
 
-  async function deliverFile(uri: string, destination: ExportDestination): Promise<void> {
-    if (destination === 'shareSheet') {
-      await sharing.shareFile(uri, PROJECT_FILE_MIME_TYPE);
-      onDelivered();
-    } else if (await sharing.saveToDevice(uri, PROJECT_FILE_MIME_TYPE)) {
-      showSnackbar('Project file saved');
-      onDelivered();
-    }
-  }
-
-  async function runExport(options: TaskOptions, destination: ExportDestination): Promise<void> {
-    setIsDelivering(false);
+  async function createFile(options: TaskOptions): Promise<string | null> {
     // Planning is synchronous, so the progress view renders first.
     await yieldToEventLoop();
     const plan = createExportPlan(store.database, projectId);
     if (plan.reducesPhotos && !(await confirmSmallerPhotos())) {
-      return;
+      return null;
     }
-    const uri = await exportProject(services, plan, options);
-    throwIfAborted(options.signal);
-    setIsDelivering(true);
-    await deliverFile(uri, destination);
+    return exportProject(services, plan, options);
   }
 
   function showExportError(error: unknown): void {
-    const text =
-      error instanceof ProjectFileError && describeExportError(store.database, projectId, error);
+    const text = describeExportError(store.database, projectId, error);
     if (text) {
       haptics.playHaptic('error');
       void showMessageDialog(text);
@@ -69,5 +42,11 @@ export function useProjectExport(projectId: string, onDelivered: () => void): Pr
     }
   }
 
-  return { ...useLongTask(runExport, { onError: showExportError }), isDelivering };
+  return useFileExport({
+    createFile,
+    mimeType: PROJECT_FILE_MIME_TYPE,
+    savedMessage: 'Project file saved',
+    onDelivered,
+    onError: showExportError
+  });
 }

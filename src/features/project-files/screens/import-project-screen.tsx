@@ -1,5 +1,5 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
@@ -28,6 +28,12 @@ export function ImportProjectScreen({
     file,
     openProject
   );
+
+  useEffect(() => {
+    if (failure) {
+      navigation.setParams({ isRejected: true });
+    }
+  }, [failure, navigation]);
 
   function renderContent(): ReactElement {
     if (failure) {
