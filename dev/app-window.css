@@ -22,3 +22,20 @@ body > div[style*='safe-area-inset-top'] {
   object-fit: inherit;
   pointer-events: none;
 }
+
+/* For a glyph that Instrument Sans lacks, a phone uses its sans-serif font and a browser a serif. */
+body {
+  --font-normal: InstrumentSans_400Regular, sans-serif;
+  --font-medium: InstrumentSans_500Medium, sans-serif;
+  --font-semibold: InstrumentSans_600SemiBold, sans-serif;
+  --font-bold: InstrumentSans_700Bold, sans-serif;
+}
+
+/* Text fields and the header set their fonts inline. */
+[style*='InstrumentSans_400Regular'] {
+  font-family: var(--font-normal) !important;
+}
+
+[style*='InstrumentSans_600SemiBold'] {
+  font-family: var(--font-semibold) !important;
+}

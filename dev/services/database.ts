@@ -33,10 +33,11 @@ function saveDatabase(connection: SqlJsDatabase): void {
   connection.run(`PRAGMA foreign_keys = ${foreignKeys}`);
 }
 
-/** Makes SQLite report "database or disk is full" for a write that outgrows the free space. */
-function limitDatabaseSize(connection: SqlJsDatabase): void {
-  const freePageCount = Math.floor(getFreeSpaceBytes() / PAGE_SIZE_BYTES);
-  connection.run(`PRAGMA max_page_count = ${readPragma(connection, 'page_count') + freePageCount}`);
+/** On a phone every change appends to the write-ahead log, even one that adds no page. */
+function assertSpaceForQuery(query: string): void {
+  if (/^\s*(insert|update|delete)/i.test(query) && getFreeSpaceBytes() < PAGE_SIZE_BYTES) {
+    throw new Error('database or disk is full');
+  }
 }
 
 export async function createDatabaseService(): Promise<DatabaseService> {
@@ -45,10 +46,10 @@ export async function createDatabaseService(): Promise<DatabaseService> {
   let isSaveScheduled = false;
 
   function handleQuery(query: string): void {
+    assertSpaceForQuery(query);
     if (isSaveScheduled || /^\s*select/i.test(query)) {
       return;
     }
-    limitDatabaseSize(connection);
     isSaveScheduled = true;
     // Transactions are synchronous, so a microtask never runs inside one.
     queueMicrotask(() => {

@@ -1,5 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test';
 
+import { applyTextScale } from '@tests/screenshots/support/text-scale';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 
 /** Long enough for a sheet's spring to end after it opens or the viewport changes. */
@@ -13,7 +15,7 @@ const DEVICES = [
   { name: 'tablet', width: 820, height: 1180, insets: { top: 24, bottom: 20 } }
 ];
 
-/** Selects variants by name, for example `phone-light` or `small|tablet-dark`. */
+/** Selects variants by name, for example `phone-light`, `large-text` or `small|tablet-dark`. */
 const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 
 // An inset override lasts only as long as the session that set it.
@@ -36,10 +38,23 @@ async function waitForVisibleImages(page: Page) {
   );
 }
 
-/** Writes the current screen to `screenshots/<name>.<device>-<color scheme>.png` in each variant. */
-export async function captureScreen(page: Page, name: string) {
-  let currentDevice = PHONE;
+async function captureLargeText(page: Page, name: string) {
+  await emulateDevice(page, PHONE);
+  const restoreTextScale = await applyTextScale(page, 2);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForVisibleImages(page);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.large-text.png` });
+  await restoreTextScale();
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
 
+/** Writes the current screen to `screenshots/<name>.<variant>.png` in each variant. */
+export async function captureScreen(page: Page, name: string) {
+  if (VARIANT_PATTERN.test('large-text')) {
+    await captureLargeText(page, name);
+  }
+
+  let currentDevice = PHONE;
   for (const device of DEVICES) {
     const colorSchemes = COLOR_SCHEMES.filter(colorScheme =>
       VARIANT_PATTERN.test(`${device.name}-${colorScheme}`)
