@@ -67,6 +67,15 @@ it('reports full storage and leaves no temporary copy', async () => {
   expect(services.storage.listCachePaths()).toEqual([]);
 });
 
+it('reports no added photos when storage is full from the first file', async () => {
+  const services = await openProjectMenu(createImageFile('1.jpg'));
+  services.storage.setFreeSpace(0);
+
+  await addPhotos();
+
+  expect(screen.queryByText(/photos added/, { includeHiddenElements: true })).toBeNull();
+});
+
 it('keeps the photos that were added before Cancel', async () => {
   const services = await openProjectMenu(createImageFile('1.jpg'), createImageFile('2.jpg'));
   const { decodeImage } = services.images;

@@ -22,15 +22,15 @@ interface ImportOutcome {
 }
 
 function showOutcome({ addedCount, unreadableNames }: ImportOutcome): void {
-  const addedText = `${formatCount(addedCount, 'photo')} added`;
-  if (unreadableNames.length === 0) {
+  const addedText = `${addedCount === 0 ? 'No photos' : formatCount(addedCount, 'photo')} added`;
+  if (unreadableNames.length > 0) {
+    void showMessageDialog({
+      title: `${formatCount(unreadableNames.length, 'file')} could not be read`,
+      message: `${addedText}. Left out because the file is damaged, is not a photo or is not saved on this phone:\n\n${unreadableNames.join('\n')}`
+    });
+  } else if (addedCount > 0) {
     showSnackbar(addedText);
-    return;
   }
-  void showMessageDialog({
-    title: `${formatCount(unreadableNames.length, 'file')} could not be read`,
-    message: `${addedText}. Left out because the file is damaged or is not a photo:\n\n${unreadableNames.join('\n')}`
-  });
 }
 
 /** Pass the result to `PhotoImportSheet`, which shows the progress. */
