@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { useAppServices } from '@/db/app-services';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface CheckboxProps {
@@ -15,20 +14,13 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, value, onChange }: CheckboxProps): ReactElement {
-  const { haptics } = useAppServices();
-
-  function toggleValue(): void {
-    haptics.playHaptic('selection');
-    onChange(!value);
-  }
-
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={value}
       className="h-12 w-13 items-center justify-center"
-      onPress={toggleValue}
+      onPress={() => onChange(!value)}
     >
       <View
         className={mergeClassNames(

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useAppServices } from '@/db/app-services';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 // Four segments share 328 px on the narrowest screen; larger text would break inside a word.
@@ -28,12 +27,10 @@ export function SegmentedControl<TValue extends string>({
   optionRole = 'radio',
   className
 }: SegmentedControlProps<TValue>): ReactElement {
-  const { haptics } = useAppServices();
   const isTabList = optionRole === 'tab';
 
   function selectValue(nextValue: TValue): void {
     if (nextValue !== value) {
-      haptics.playHaptic('selection');
       onChange(nextValue);
     }
   }

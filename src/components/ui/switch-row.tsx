@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { ListRow } from '@/components/ui/list-row';
-import { useAppServices } from '@/db/app-services';
 import { mergeClassNames } from '@/theme/merge-class-names';
 import { SPRINGS } from '@/theme/motion';
 import { useReduceMotion } from '@/theme/use-reduce-motion';
@@ -53,13 +52,6 @@ export function SwitchRow({
   onChange,
   ...props
 }: SwitchRowProps): ReactElement {
-  const { haptics } = useAppServices();
-
-  function toggleValue(): void {
-    haptics.playHaptic('selection');
-    onChange(!value);
-  }
-
   return (
     <ListRow
       role="switch"
@@ -69,7 +61,7 @@ export function SwitchRow({
       title={label}
       subtitle={description}
       trailing={<SwitchIndicator isOn={value} />}
-      onPress={toggleValue}
+      onPress={() => onChange(!value)}
       {...props}
     />
   );

@@ -4,8 +4,22 @@ import { Button } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Stepper } from '@/components/ui/stepper';
+import { Touchable } from '@/components/ui/touchable';
 import { renderComponent } from '@tests/support/render-component';
 import { advanceTime } from '@tests/support/user-actions';
+
+describe('Touchable', () => {
+  it.each([
+    ['radio', ['selection']],
+    ['button', []]
+  ] as const)('with the role %s plays the haptics %j', (role, expectedEvents) => {
+    const { haptics } = renderComponent(<Touchable role={role} aria-label="Build" />);
+
+    fireEvent.press(screen.getByRole(role, { name: 'Build' }));
+
+    expect(haptics.events).toEqual(expectedEvents);
+  });
+});
 
 describe('Button', () => {
   it('ignores a press while it is busy', () => {
