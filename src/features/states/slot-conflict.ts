@@ -27,7 +27,7 @@ export async function resolveSlotConflict(
   if (isNewDetail && emptySlot === undefined) {
     await showMessageDialog({
       title: DETAIL_LIMIT_MESSAGE,
-      message: `State ${state.position + 1} already has both. Your new photo is safe.`
+      message: `State ${state.position + 1} already has both, so nothing was changed.`
     });
     return null;
   }

@@ -157,6 +157,16 @@ describe('a shot', () => {
 
     expect(services.storage.listCachePaths()).toEqual([]);
   });
+
+  it('keeps the camera open until the picture is taken', async () => {
+    const { app, services } = await openOverlay();
+    jest.spyOn(services.camera, 'takePicture').mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Shutter');
+
+    await pressButton('Close');
+
+    expect(app.getRoute().name).toBe('OverlayCamera');
+  });
 });
 
 it('leaves the volume keys to the system', async () => {

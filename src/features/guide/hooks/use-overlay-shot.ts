@@ -7,11 +7,12 @@ import { useAppServices } from '@/db/app-services';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
-import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import { takePicture } from '@/features/capture/take-picture';
 import { getSlotColumn, SLOT_LABELS } from '@/features/states/photo-slots';
+import { resolveSlotConflict } from '@/features/states/slot-conflict';
 import { saveSlotPhoto } from '@/features/states/state-photo.service';
 import { getState } from '@/features/states/state.repository';
+import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 import { discardCacheFile } from '@/platform/file-locations';
 
 export interface OverlayShot {
@@ -53,6 +54,7 @@ export function useOverlayShot(camera: CameraController, stateId: string): Overl
     setUri(await takePicture(files, camera));
     haptics.playHaptic('commit');
   });
+  useDeferRemovalWhile(capture.isRunning);
 
   const save = useAsyncAction(async (sourceUri: string, requestedSlot: PhotoSlot) => {
     const state = getState(store.database, stateId);
