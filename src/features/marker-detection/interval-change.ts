@@ -7,6 +7,7 @@ import {
 import { findChangedPixels } from '@/features/marker-detection/image-comparison/changed-pixels';
 import { equalizeFocus } from '@/features/marker-detection/image-comparison/focus';
 import { equalizeLighting } from '@/features/marker-detection/image-comparison/lighting';
+import { findOutlierPixels } from '@/features/marker-detection/image-comparison/outlier-pixels';
 import type { StableInterval } from '@/features/marker-detection/stable-intervals';
 
 const BORDER_WIDTH_PX = 3;
@@ -43,9 +44,10 @@ export function compareIntervals(earlier: StableInterval, later: StableInterval)
     ...equalizeLighting(shiftImage(before, shift, after), after)
   );
   // A difference where nothing moved between the intervals is a gradual change of lighting.
-  const changedIndices = findChangedPixels(...equalizedImages).filter(index =>
-    hasMotionBetween(earlier, later, index)
-  );
+  const changedIndices = [
+    ...findChangedPixels(...equalizedImages),
+    ...findOutlierPixels(...equalizedImages)
+  ].filter(index => hasMotionBetween(earlier, later, index));
   // A large part can distort the shift and lighting estimates, which then alter an equal border.
   const uncorrectedIndices = new Set(findChangedPixels(before, after));
   return {

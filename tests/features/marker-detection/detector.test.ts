@@ -57,6 +57,14 @@ describe('changes', () => {
     expect(detectFrameRanges(scenes)).toEqual(['0-2', '5-7']);
   });
 
+  it('detects a part that is one analyzed pixel thick', () => {
+    const wire = { ...COVER, x: 56, y: 60, width: 10, height: 2 };
+
+    const scenes = createTransition({ objects: [wire, COVER] }, { objects: [COVER] });
+
+    expect(detectFrameRanges(scenes)).toEqual(['0-2', '5-7']);
+  });
+
   it('detects a part that differs from its background only in color', () => {
     const before: Scene = { objects: [{ ...SCREW, x: 40, y: 26, color: [65, 40, 10] }, COVER] };
 
