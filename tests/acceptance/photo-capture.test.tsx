@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openStateEditor } from '@tests/features/states/open-state-editor';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/user-actions';
 

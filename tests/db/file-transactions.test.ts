@@ -2,12 +2,12 @@ import { commitDeletion, commitWithFiles } from '@/db/file-transactions';
 import { runStartupCleanup } from '@/db/startup-cleanup';
 import { deleteProject, findProject } from '@/features/projects/project.repository';
 import { createTemporaryUri, resolveDocumentUri } from '@/platform/file-locations';
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
 import {
   createTestAppServices,
   type TestAppServices
 } from '@tests/support/create-test-app-services';
 import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { listMediaPaths } from '@tests/support/storage-consistency';
 
 const PATH = 'photos/new.jpg';

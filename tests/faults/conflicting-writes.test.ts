@@ -5,8 +5,8 @@ import { movePartsToPreviousState } from '@/features/states/part-move.repository
 import { swapWithPrimary } from '@/features/states/slot.repository';
 import { mergeStateIntoSlot, splitSlotIntoState } from '@/features/states/state-merge.repository';
 import { rotatePhotoClockwise, saveSlotPhoto } from '@/features/states/state-photo.service';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
 import { createMark } from '@tests/support/factories';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { listMediaPaths } from '@tests/support/storage-consistency';
 
 it('deletes no photo that enters a slot while its replacement is being saved', async () => {

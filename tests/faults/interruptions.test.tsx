@@ -4,11 +4,11 @@ import { delay } from 'es-toolkit/promise';
 import { MAX_NOTE_LENGTH } from '@/db/schema/limits';
 import { REMOVAL_TIMEOUT_MS } from '@/navigation/use-defer-removal-while';
 import { openCamera } from '@tests/features/capture/open-camera';
-import { openStateEditor, typeText } from '@tests/features/states/open-state-editor';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
+import { openStateEditor } from '@tests/features/states/open-state-editor';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { createTestJpeg } from '@tests/support/test-images';
-import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
+import { advanceTime, pressButton, pressControl, typeText } from '@tests/support/user-actions';
 
 const PICTURE_DELAY_MS = 1000;
 

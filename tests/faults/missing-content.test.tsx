@@ -6,8 +6,8 @@ import { findPhoto } from '@/features/photos/photo.repository';
 import { deleteProject } from '@/features/projects/project.repository';
 import { createGuide } from '@tests/features/guide/guide-fixture';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
+import { getStoredStates } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
 

@@ -2,9 +2,9 @@ import { runStartupTasks } from '@/app/use-startup-tasks';
 import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
 import { findPhoto } from '@/features/photos/photo.repository';
 import { failCalls } from '@tests/features/recording/recorder-fixture';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
 import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
 import { createTestJpeg } from '@tests/support/test-images';
 

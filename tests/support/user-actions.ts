@@ -39,6 +39,10 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+export function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
 export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await advanceTime(0);

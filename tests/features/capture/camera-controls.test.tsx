@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openCamera } from '@tests/features/capture/open-camera';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
 import type { StorageCall } from '@tests/support/fakes/fake-storage';
+import { getStoredStates } from '@tests/support/project-fixture';
 import { listMediaPaths } from '@tests/support/storage-consistency';
 import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
 

@@ -1,6 +1,6 @@
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
 import type { ProjectOptions } from '@tests/support/factories';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { advanceTime } from '@tests/support/user-actions';
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { openCamera } from '@tests/features/capture/open-camera';
-import { typeText } from '@tests/features/states/open-state-editor';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
 import type { StateOptions } from '@tests/support/factories';
+import { getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
-import { pressButton, pressControl } from '@tests/support/user-actions';
+import { pressButton, pressControl, typeText } from '@tests/support/user-actions';
 
 async function takeShotAfter(precedingState: StateOptions = {}) {
   const { app, services } = await openCamera({ states: [precedingState] });

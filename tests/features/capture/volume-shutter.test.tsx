@@ -1,8 +1,7 @@
 import { openCamera, VOLUME_TIMEOUT_MS } from '@tests/features/capture/open-camera';
-import { typeText } from '@tests/features/states/open-state-editor';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
 import { createFakeVolume } from '@tests/support/fakes/fake-volume';
-import { advanceTime, pressButton } from '@tests/support/user-actions';
+import { getStoredStates } from '@tests/support/project-fixture';
+import { advanceTime, pressButton, typeText } from '@tests/support/user-actions';
 
 it('takes one photo for a press that emits two events', async () => {
   const { app, services } = await openCamera({

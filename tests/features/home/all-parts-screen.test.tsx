@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { advanceTime, pressButton } from '@tests/support/user-actions';
 

@@ -1,7 +1,7 @@
 import { createStateFromPhoto } from '@/features/states/state-photo.service';
 import { getStatePhotos } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { listMediaPaths } from '@tests/support/storage-consistency';
 import { createTestJpeg, inspectImage, UPRIGHT_CORNER_COLORS } from '@tests/support/test-images';
 

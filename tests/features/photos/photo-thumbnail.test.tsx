@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 
 it('loads photos after the document directory moves between launches', async () => {

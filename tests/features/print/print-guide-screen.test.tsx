@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { typeText } from '@tests/features/states/open-state-editor';
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
 import type { ProjectOptions } from '@tests/support/factories';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
-import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
+import { advanceTime, pressButton, pressControl, typeText } from '@tests/support/user-actions';
 
 async function openPrintScreen(states: ProjectOptions['states'] = 2) {
   const { services, projectId } = createProjectFixture(states);

@@ -1,5 +1,5 @@
 import { getNextContainerLabel } from '@/features/states/container-label.repository';
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
+import { createProjectFixture } from '@tests/support/project-fixture';
 
 it.each([
   [[], 'Bag A'],

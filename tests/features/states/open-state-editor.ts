@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { createProjectFixture } from '@tests/features/states/state-fixtures';
 import type { ProjectOptions } from '@tests/support/factories';
+import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 
 /** Opens the last of the states. */
@@ -12,8 +10,4 @@ export async function openStateEditor(stateOptions: ProjectOptions['states'] = 1
   await app.openScreen('StateEditor', { stateId: state.id });
 
   return { app, services: app.services, state };
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }

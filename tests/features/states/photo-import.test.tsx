@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findPhoto } from '@/features/photos/photo.repository';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 import { createTestJpeg } from '@tests/support/test-images';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getMarks } from '@/features/markup/markup.repository';
-import { openStateEditor, typeText } from '@tests/features/states/open-state-editor';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
+import { openStateEditor } from '@tests/features/states/open-state-editor';
 import { createMark } from '@tests/support/factories';
-import { advanceTime, pressButton } from '@tests/support/user-actions';
+import { getStoredStates } from '@tests/support/project-fixture';
+import { advanceTime, pressButton, typeText } from '@tests/support/user-actions';
 
 describe('change note', () => {
   it('saves after a pause in typing', async () => {

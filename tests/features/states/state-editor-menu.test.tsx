@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getMarks } from '@/features/markup/markup.repository';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
-import { getStoredStates } from '@tests/features/states/state-fixtures';
 import { createMark } from '@tests/support/factories';
+import { getStoredStates } from '@tests/support/project-fixture';
 import { pressButton, pressControl } from '@tests/support/user-actions';
 
 const COVER = { changeNote: 'Cover', containerLabel: 'Bag A', parts: [{ name: 'Cover' }] };

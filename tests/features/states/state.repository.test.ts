@@ -1,7 +1,7 @@
 import { commitDeletion } from '@/db/file-transactions';
 import { deleteState, insertStates, moveState } from '@/features/states/state.repository';
-import { createProjectFixture, getStoredStates } from '@tests/features/states/state-fixtures';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 
 const STATE_OPTIONS = [...'ABCD'].map(changeNote => ({ changeNote }));

@@ -2,12 +2,11 @@ import { asc } from 'drizzle-orm';
 
 import { states } from '@/db/schema/state-tables';
 import { getParts } from '@/features/parts/part.repository';
-import {
-  createTestAppServices,
-  type TestAppServices
-} from '@tests/support/create-test-app-services';
-import { createProject, type ProjectOptions } from '@tests/support/factories';
 
+import { createTestAppServices, type TestAppServices } from './create-test-app-services';
+import { createProject, type ProjectOptions } from './factories';
+
+/** Creates a device that holds one teardown. */
 export function createProjectFixture(stateOptions: ProjectOptions['states'] = []) {
   const services = createTestAppServices();
   const project = createProject(services, { states: stateOptions });
