@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { countStates } from '@/features/states/state-order.repository';
 import { updateOpenDraft } from '@/features/video/draft.repository';
 import { createState } from '@tests/support/factories';
+import { failCalls } from '@tests/support/fail-calls';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
 import { createTestVideo } from '@tests/support/test-videos';
 import { advanceTime, pressButton } from '@tests/support/user-actions';
 import { createVideoDraft } from '@tests/support/video-factories';
 
-import { failCalls, readVideos } from './recorder-fixture';
+import { readVideos } from './recorder-fixture';
 import { openProject, openRecordSession, recordFor } from './render-project';
 
 const DRAFT_CARD = /^Resume unfinished video review/;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { failCalls } from '@tests/support/fail-calls';
 import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
 
-import { failCalls } from './recorder-fixture';
 import { openRecordSession, queryMarkerTicks, recordFor } from './render-project';
 
 describe('before Record', () => {

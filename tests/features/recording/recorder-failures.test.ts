@@ -1,8 +1,9 @@
 import { recoverRecordings } from '@/features/recording/recovery.service';
 import { StorageFullError } from '@/lib/storage-full-error';
+import { failCalls } from '@tests/support/fail-calls';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
 
-import { advanceClock, createSession, failCalls, startSession } from './recorder-fixture';
+import { advanceClock, createSession, startSession } from './recorder-fixture';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -78,15 +78,3 @@ export async function relaunchAndRecover(services: TestAppServices, options?: Re
 
   return nextServices;
 }
-
-/** Fails the next `count` calls of `operation`. */
-export function failCalls({ storage }: TestAppServices, operation: string, count = 1) {
-  let remainingCount = count;
-
-  return storage.addCallListener(call => {
-    if (call.operation === operation && remainingCount > 0) {
-      remainingCount -= 1;
-      throw new Error(`Injected failure of ${operation}`);
-    }
-  });
-}

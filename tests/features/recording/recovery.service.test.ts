@@ -6,12 +6,12 @@ import { recoverRecordings } from '@/features/recording/recovery.service';
 import { AbortError } from '@/lib/long-task';
 import { StorageFullError } from '@/lib/storage-full-error';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
+import { failCalls } from '@tests/support/fail-calls';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
 import { createTestVideo } from '@tests/support/test-videos';
 
 import {
   advanceClock,
-  failCalls,
   relaunchAndRecover,
   relaunchApp,
   settlePromise,
