@@ -1,6 +1,6 @@
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
-export function createCanvasContext({ width, height }: ImageSize): CanvasRenderingContext2D {
+export function createCanvasContext({ width, height }: Size): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) {

@@ -1,8 +1,8 @@
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
 /** What the camera points at. */
 export interface CameraFeed {
-  readonly size: ImageSize;
+  readonly size: Size;
   /** True when the frame changes without a call to `advanceStage`. */
   readonly isLive: boolean;
   getFrame(): CanvasImageSource;

@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
 import { createCanvasContext } from '../canvas';
 import { drawParts, type Gadget, type GadgetPart } from './gadget';
@@ -13,7 +13,7 @@ export interface Viewport {
 }
 
 interface Framing {
-  size: ImageSize;
+  size: Size;
   viewport: Viewport;
 }
 

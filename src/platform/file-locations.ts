@@ -11,6 +11,16 @@ export async function discardCacheFile(files: FileService, uri: string): Promise
   await Promise.allSettled([files.deleteFile(uri)]);
 }
 
+/** Moves the cache file at `uri` to the stored `path`, or discards it after a failure. */
+export async function storeCacheFile(files: FileService, uri: string, path: string): Promise<void> {
+  try {
+    await files.moveFile(uri, resolveDocumentUri(files, path));
+  } catch (error) {
+    await discardCacheFile(files, uri);
+    throw error;
+  }
+}
+
 function getTemporaryDirectoryUri(files: FileService): string {
   return `${files.cacheDirectoryUri}temporary/`;
 }

@@ -1,6 +1,6 @@
 import type { Canvas, CanvasKit as CanvasKitApi, Image } from 'canvaskit-wasm';
 
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
 declare const CanvasKit: CanvasKitApi;
 
@@ -8,7 +8,7 @@ declare const CanvasKit: CanvasKitApi;
 export const canvasKit = CanvasKit;
 
 /** The caller deletes the result. */
-export function drawImage({ width, height }: ImageSize, draw: (canvas: Canvas) => void) {
+export function drawImage({ width, height }: Size, draw: (canvas: Canvas) => void) {
   const surface = canvasKit.MakeSurface(width, height);
   if (!surface) {
     throw new Error(`Invalid image size: ${width}x${height}`);

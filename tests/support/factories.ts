@@ -17,8 +17,8 @@ import {
   updateStateText,
   type StateText
 } from '@/features/states/state.repository';
+import type { Size } from '@/lib/image-size';
 import { resolveDocumentUri } from '@/platform/file-locations';
-import type { ImageSize } from '@/platform/services/images';
 
 import type { TestAppServices } from './create-test-app-services';
 import { createTestJpeg } from './test-images';
@@ -27,7 +27,7 @@ export interface StateOptions extends Partial<StateText> {
   parts?: Partial<PartDetails>[];
   /** The slots to fill besides the primary. */
   slots?: OptionalSlot[];
-  photoSize?: ImageSize;
+  photoSize?: Size;
   sourceVideoId?: string;
   sourceTimeMs?: number;
 }
@@ -39,7 +39,7 @@ export interface ProjectOptions extends Partial<ProjectDetails> {
 
 let photoCount = 0;
 
-function writePhoto(services: TestAppServices, size: ImageSize = { width: 48, height: 64 }) {
+function writePhoto(services: TestAppServices, size: Size = { width: 48, height: 64 }) {
   photoCount += 1;
   const content = createTestJpeg({ ...size, seed: photoCount });
   const paths = createPhotoPaths(services.crypto);

@@ -1,8 +1,8 @@
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
 import { drawImage, fillRectangle } from './canvas-kit';
 
-export interface VideoScript extends ImageSize {
+export interface VideoScript extends Size {
   durationMs: number;
   /** With null, the file states no rate and has 30 frames a second. */
   frameRate: number | null;
@@ -82,7 +82,7 @@ function getCellSign(seed: number, cellIndex: number) {
 }
 
 /** Draws a grid of grey cells. A scene sets the inner cells; motion changes the border too. */
-export function drawVideoFrame(script: VideoScript, timeMs: number, size: ImageSize) {
+export function drawVideoFrame(script: VideoScript, timeMs: number, size: Size) {
   const isSharp = script.sharpTimesMs.some(sharpMs => isSameFrame(script, sharpMs, timeMs));
   const isMoving = script.motionIntervals.some(
     ({ startMs, endMs }) => timeMs >= startMs && timeMs < endMs

@@ -3,12 +3,12 @@ import { commitWithFiles } from '@/db/file-transactions';
 import { MAX_PHOTO_EDGE_PX } from '@/db/schema/limits';
 import type { Photo } from '@/db/schema/project-tables';
 import type { Transaction } from '@/db/transaction';
-import { limitLongEdge } from '@/lib/image-size';
+import { limitLongEdge, type Size } from '@/lib/image-size';
 import { assertCompleteJpeg } from '@/lib/jpeg';
-import { discardCacheFile, resolveDocumentUri } from '@/platform/file-locations';
+import { resolveDocumentUri, storeCacheFile } from '@/platform/file-locations';
 import type { CryptoService } from '@/platform/services/crypto';
 import type { FileService } from '@/platform/services/files';
-import type { DecodedImage, ImageEncodingOptions, ImageSize } from '@/platform/services/images';
+import type { DecodedImage, ImageEncodingOptions } from '@/platform/services/images';
 
 export type PhotoPaths = Pick<Photo, 'path' | 'thumbnailPath'>;
 /** The columns of a photo that describe its files. */
@@ -39,17 +39,12 @@ async function writeJpeg(
   image: DecodedImage,
   path: string,
   { maxEdgePx, ...options }: JpegSettings
-): Promise<ImageSize & { content: Uint8Array<ArrayBuffer> }> {
+): Promise<Size & { content: Uint8Array<ArrayBuffer> }> {
   const size = limitLongEdge(image, maxEdgePx);
   const { uri, width, height } = await image.encodeToFile({ format: 'jpeg', size, ...options });
-  const destinationUri = resolveDocumentUri(files, path);
-  try {
-    await files.moveFile(uri, destinationUri);
-  } catch (error) {
-    await discardCacheFile(files, uri);
-    throw error;
-  }
+  await storeCacheFile(files, uri, path);
 
+  const destinationUri = resolveDocumentUri(files, path);
   const content = await files.readBytes(destinationUri);
   assertCompleteJpeg(content, destinationUri);
   return { width, height, content };

@@ -6,15 +6,15 @@ import {
   type ImageRef
 } from 'expo-image-manipulator';
 
+import type { Size } from '@/lib/image-size';
 import type {
   DecodedImage,
   EncodedImage,
   ImageEncodingOptions,
-  ImageService,
-  ImageSize
+  ImageService
 } from '@/platform/services/images';
 
-type NativeBitmap = SharedRefType<'image'> & ImageSize;
+type NativeBitmap = SharedRefType<'image'> & Size;
 
 async function renderBitmap(context: ImageManipulatorContext): Promise<ImageRef> {
   try {

@@ -1,25 +1,22 @@
-export interface ImageSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/image-size';
 
 export interface ImageEncodingOptions {
   format: 'jpeg' | 'png';
   /** From 0 to 1; ignored for PNG. */
   quality?: number;
   /** Applied before `rotationDegrees`. */
-  size?: ImageSize;
+  size?: Size;
   /** Clockwise. */
   rotationDegrees?: 90 | 180 | 270;
 }
 
-export interface EncodedImage extends ImageSize {
+export interface EncodedImage extends Size {
   /** A new file in the cache that the caller moves or deletes. Full storage may truncate it. */
   uri: string;
 }
 
 /** An upright bitmap in native memory, without pixel access. The caller must release it. */
-export interface DecodedImage extends ImageSize {
+export interface DecodedImage extends Size {
   /** Writes the pixels and no metadata. */
   encodeToFile(options: ImageEncodingOptions): Promise<EncodedImage>;
   release(): void;

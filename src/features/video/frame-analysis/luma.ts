@@ -1,6 +1,6 @@
-import type { ImageSize } from '@/platform/services/images';
+import type { Size } from '@/lib/image-size';
 
-export interface RgbaImage extends ImageSize {
+export interface RgbaImage extends Size {
   /** Four bytes per pixel, in row-major order without padding. */
   rgba: Uint8Array;
 }
@@ -9,7 +9,7 @@ export interface RgbaFrame extends RgbaImage {
   timeMs: number;
 }
 
-export interface LumaImage extends ImageSize {
+export interface LumaImage extends Size {
   /** One byte per pixel, in row-major order without padding. */
   luma: Uint8Array;
 }

@@ -1,12 +1,12 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
 import type { RgbaFrame, RgbaImage } from '@/features/video/frame-analysis/luma';
+import type { Size } from '@/lib/image-size';
 import { discardCacheFile } from '@/platform/file-locations';
 import type { FileService } from '@/platform/services/files';
-import type { ImageSize } from '@/platform/services/images';
 import type { VideoFrame } from '@/platform/services/video';
 
-function decodePng(bytes: Uint8Array, { width, height }: ImageSize): RgbaImage {
+function decodePng(bytes: Uint8Array, { width, height }: Size): RgbaImage {
   const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   try {
