@@ -8,8 +8,8 @@ import { create } from 'zustand';
 import { announceMessage } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { calculateTaskPercent } from '@/components/ui/task-progress-view';
 import type { TaskProgress } from '@/lib/long-task';
+import { calculateProgressPercent } from '@/lib/progress-percent';
 import { ColorSchemeScope } from '@/theme/color-scheme';
 import { DURATIONS_MS } from '@/theme/motion';
 import { FLOATING_SHADOW } from '@/theme/shadows';
@@ -39,8 +39,8 @@ export function showSnackbar(message: string, action?: SnackbarAction): void {
 
 /** For work that outlives its screen. Updates are not announced, because they are frequent. */
 export function showProgressSnackbar(label: string, progress: TaskProgress): void {
-  const message = `${label} ${calculateTaskPercent(progress)}%`;
-  useSnackbarStore.setState({ request: { message } });
+  const percent = calculateProgressPercent(progress.completedCount, progress.totalCount);
+  useSnackbarStore.setState({ request: { message: `${label} ${percent}%` } });
 }
 
 export function hideSnackbar(): void {

@@ -8,13 +8,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { TaskProgress } from '@/lib/long-task';
+import { calculateProgressPercent } from '@/lib/progress-percent';
 import { mergeClassNames } from '@/theme/merge-class-names';
-
-export function calculateTaskPercent(progress: TaskProgress | null): number {
-  return progress?.totalCount
-    ? Math.floor((progress.completedCount * 100) / progress.totalCount)
-    : 0;
-}
 
 interface TaskProgressViewProps {
   label: string;
@@ -30,7 +25,9 @@ export function TaskProgressView({
   onCancel,
   className
 }: TaskProgressViewProps): ReactElement {
-  const percent = calculateTaskPercent(progress);
+  const percent = progress
+    ? calculateProgressPercent(progress.completedCount, progress.totalCount)
+    : 0;
   const isGuarded = useDoubleTapGuard();
   useAnnouncement(label);
 
@@ -52,8 +49,8 @@ export function TaskProgressView({
         <Button
           label="Cancel"
           variant="secondary"
-          disabled={isGuarded}
-          className="mt-1 opacity-100"
+          isLocked={isGuarded}
+          className="mt-1"
           onPress={() => onCancel()}
         />
       )}

@@ -1,21 +1,9 @@
-import {
-  calculateProgressPercent,
-  findCurrentStepInsertPosition
-} from '@/features/guide/guide-progress.repository';
+import { findCurrentStepInsertPosition } from '@/features/guide/guide-progress.repository';
 import { findGuideRunSnapshot } from '@/features/guide/guide-run.repository';
 import { deleteState, moveState } from '@/features/states/state.repository';
 import { createState } from '@tests/support/factories';
 
 import { createGuide } from './guide-fixture';
-
-it.each([
-  [2, 3, 66],
-  [999, 1000, 99],
-  [29, 100, 29],
-  [0, 0, 0]
-])('reports %i of %i steps as %i percent', (completedCount, stepCount, expectedPercent) => {
-  expect(calculateProgressPercent(completedCount, stepCount)).toBe(expectedPercent);
-});
 
 it.each([
   ['teardown', 'reverse'],

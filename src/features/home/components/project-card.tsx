@@ -16,7 +16,7 @@ import { useProjectDeletion } from '@/features/home/hooks/use-project-deletion';
 import { recordOpenedDate } from '@/features/home/opened-date.service';
 import type { ProjectSummary } from '@/features/home/project-list.repository';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
-import { calculateProgressPercent } from '@/features/guide/guide-progress.repository';
+import { calculateProgressPercent } from '@/lib/progress-percent';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
@@ -77,7 +77,7 @@ export function ProjectCard({ project, onRename }: ProjectCardProps): ReactEleme
         <ProjectCover
           thumbnailPath={project.coverThumbnailPath}
           direction={project.direction}
-          className="h-21 w-21 rounded-md"
+          className="border-border h-21 w-21 rounded-md border"
         />
         <View className="flex-1 gap-1">
           <Text variant="bodyStrong" numberOfLines={2} className="pr-9">
