@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /**
- * Returns true for a moment after mount. A control that appears under the finger is disabled for
- * that time, so that it does not receive the second tap of a double tap.
+ * Returns true for a moment after mount and after each change of `contentKey`. A control that
+ * appears under the finger is locked for that time, so that it ignores a double tap's second tap.
  */
-export function useDoubleTapGuard(): boolean {
-  const [isActive, setIsActive] = useState(true);
+export function useDoubleTapGuard(contentKey = ''): boolean {
+  const [unlockedKey, setUnlockedKey] = useState<string>();
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setUnlockedKey(contentKey), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [contentKey]);
 
-  return isActive;
+  return unlockedKey !== contentKey;
 }

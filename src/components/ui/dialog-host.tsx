@@ -29,7 +29,7 @@ function Dialog({
   onCancel
 }: DialogRequest): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
-  const isGuarded = useDoubleTapGuard();
+  const isGuarded = useDoubleTapGuard(title);
   useModalRegistration();
   useAnnouncement(`${title} ${message}`);
   useEffect(() => {
@@ -52,7 +52,7 @@ function Dialog({
         <ScrollView
           className="grow-0"
           alwaysBounceVertical={false}
-          contentContainerClassName="gap-2 p-5"
+          contentContainerClassName="gap-2 px-5 pt-5 pb-2"
         >
           <AlertDialog.Title asChild>
             <Text role="heading" variant="heading">
@@ -70,15 +70,14 @@ function Dialog({
             maxHeight: windowHeight * MAX_BUTTONS_HEIGHT_FRACTION
           }}
           alwaysBounceVertical={false}
-          contentContainerClassName="gap-2 px-5 pb-5"
+          contentContainerClassName="gap-2 px-5 pt-3 pb-5"
         >
           {buttons.map(button => (
             <Button
               key={button.label}
               size="small"
               variant="tonal"
-              disabled={isGuarded && button.variant === 'danger'}
-              className="opacity-100"
+              isLocked={isGuarded && button.variant === 'danger'}
               {...button}
             />
           ))}

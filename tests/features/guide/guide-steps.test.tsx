@@ -75,6 +75,22 @@ describe('Done, next', () => {
   });
 });
 
+it.each([
+  { label: 'Done, next', completedCount: 1 },
+  { label: 'Reset guide', completedCount: 3 }
+])(
+  'ignores a double tap on Follow guide that ends on $label',
+  async ({ label, completedCount }) => {
+    const guide = createGuide({ completedCount });
+    await renderGuide(guide);
+
+    fireEvent.press(screen.getByRole('button', { name: label }));
+    await advanceTime(0);
+
+    expect(guide.getProgress().completedCount).toBe(completedCount);
+  }
+);
+
 describe('viewing other steps', () => {
   it.each(['Step 1, done', 'Step 3, to do'])('replaces Done, next on %s', async stepLabel => {
     await renderGuide(createGuide({ completedCount: 1 }));

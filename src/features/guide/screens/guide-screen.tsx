@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/hooks/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { useQuery } from '@/db/use-query';
 import { EmptyGuideView } from '@/features/guide/components/empty-guide-view';
 import { GuideFinishedView } from '@/features/guide/components/guide-finished-view';
@@ -24,9 +23,8 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | nul
   const viewedState = useQuery(findFirstExistingState, selectedStateId, currentStateId);
   useRemoveScreenWhen(progress === undefined);
 
-  // Every view puts its main action at the same position, where a double tap would trigger two.
-  const viewKey = viewedState?.id ?? progress?.status;
-  const [settledViewKey] = useDebounce(viewKey, DOUBLE_TAP_TIMEOUT_MS);
+  // Every view has an action at the position of the Project screen's Follow guide button.
+  const isFooterLocked = useDoubleTapGuard(viewedState?.id ?? progress?.status);
 
   if (progress === undefined) {
     return null;
@@ -35,7 +33,7 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | nul
     return <EmptyGuideView projectId={projectId} />;
   }
 
-  const viewProps = { progress, isFooterLocked: settledViewKey !== viewKey };
+  const viewProps = { progress, isFooterLocked };
   if (viewedState) {
     return <GuideStepView {...viewProps} state={viewedState} onViewState={setSelectedStateId} />;
   }
