@@ -44,6 +44,15 @@ it('points an empty project to the three capture options', async () => {
   }
 });
 
+it('expands a long description with Show more', async () => {
+  const description = 'Crackles above half volume. '.repeat(20).trim();
+  await openProject({ description });
+
+  await pressButton('Show more');
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
+});
+
 it('shows when the last export file was made', async () => {
   const { app, projectId } = await openProject();
 

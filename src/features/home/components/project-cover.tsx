@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import type { ProjectDirection } from '@/db/schema/enums';

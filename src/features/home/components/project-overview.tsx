@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { Project } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
+import { ProjectDescription } from '@/features/home/components/project-description';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
 import { getStorageUsage } from '@/features/settings/storage-usage.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
@@ -35,7 +36,7 @@ export function ProjectOverview({ project, stateCount }: ProjectOverviewProps): 
       <Text role="heading" variant="title">
         {project.title}
       </Text>
-      {project.description !== null && <Text numberOfLines={4}>{project.description}</Text>}
+      {project.description !== null && <ProjectDescription description={project.description} />}
       <View>
         <Text variant="small" tone="muted">
           {details.join(' · ')}

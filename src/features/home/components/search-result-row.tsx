@@ -11,7 +11,7 @@ import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const THUMBNAIL_CLASS_NAME = 'h-14 w-14 rounded-sm';
+const THUMBNAIL_CLASS_NAME = 'border-border h-14 w-14 rounded-sm border';
 
 export function SearchResultRow({ match }: { match: SearchMatch }): ReactElement {
   const navigation = useAppNavigation();

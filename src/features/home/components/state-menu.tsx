@@ -4,8 +4,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
-import { useStateDeletion } from '@/features/states/hooks/use-state-deletion';
 import type { StateSummary } from '@/features/home/state-list.repository';
+import { useStateDeletion } from '@/features/states/hooks/use-state-deletion';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 export interface StateMenuProps {

@@ -97,7 +97,10 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
         onLongPress={startDrag}
         onPress={() => navigation.navigate('StateEditor', { stateId: state.id })}
       >
-        <PhotoThumbnail thumbnailPath={state.thumbnailPath} className="mr-3 h-16 w-16 rounded-sm" />
+        <PhotoThumbnail
+          thumbnailPath={state.thumbnailPath}
+          className="border-border mr-3 h-16 w-16 rounded-sm border"
+        />
         <View className="min-h-16 flex-1 gap-2 pt-1">
           <View className="flex-row gap-2 pr-9">
             <Text tone="muted">{state.position + 1}</Text>
@@ -121,7 +124,7 @@ export function StateRow({ onMove, ...menuProps }: StateRowProps): ReactElement 
       <Pressable
         aria-hidden
         tabIndex={-1}
-        className="absolute top-0 bottom-0 left-0 w-7.5 items-center justify-center"
+        className="absolute top-0 bottom-0 left-0 w-12 justify-center pl-1.5"
         delayLongPress={HANDLE_DRAG_DELAY_MS}
         onLongPress={startDrag}
       >
