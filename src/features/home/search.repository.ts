@@ -62,13 +62,21 @@ export function searchProjects(database: Database, query: string): ProjectMatch[
     }));
 }
 
-/** Finds the states whose note, label and parts together contain every word of `query`. */
+/**
+ * Finds the states whose note, label or parts contain a word of `query`. Every other word must
+ * occur there too, or in the project's title or description.
+ */
 export function searchStates(database: Database, query: string): StateMatch[] {
   const terms = parseSearchTerms(query);
-  const termConditions = terms.map(
+  const stateConditions = terms.map(
     term => sql`(${containsTerm(states.searchText, term)} or ${states.id} in (
       select ${parts.stateId} from ${parts} where ${containsTerm(parts.searchText, term)}
     ))`
+  );
+  const hasEveryTerm = and(
+    ...terms.map((term, index) =>
+      or(containsTerm(projects.searchText, term), stateConditions[index])
+    )
   );
   const isMatchingPart = and(
     eq(parts.stateId, states.id),
@@ -94,7 +102,7 @@ export function searchStates(database: Database, query: string): StateMatch[] {
     .from(states)
     .innerJoin(projects, eq(projects.id, states.projectId))
     .innerJoin(photos, eq(photos.id, states.primaryPhotoId))
-    .where(and(...termConditions))
+    .where(and(or(...stateConditions), hasEveryTerm))
     .orderBy(desc(projects.lastOpenedAt), states.projectId, states.position)
     .limit(MAX_STATE_MATCH_COUNT)
     .all()

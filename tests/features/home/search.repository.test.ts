@@ -63,6 +63,13 @@ it('matches words in any order across a note and its parts', () => {
   expect(findTitles(' screw  back ')).toEqual(['Back panel']);
 });
 
+it.each([
+  ['radio screw', ['Back panel']],
+  ['grinder screw', []]
+])('limits the states that match %j to the project that it names', (query, expectedTitles) => {
+  expect(findTitles(query)).toEqual(expectedTitles);
+});
+
 it('requires every word to match', () => {
   expect(findTitles('screw magnet')).toEqual([]);
 });
