@@ -59,7 +59,7 @@ function getOverlapArea(first: Rect, second: Rect): number {
   return Math.max(0, width) * Math.max(0, height);
 }
 
-/** Puts each button at its preferred anchor, unless another covers less of the marks and of earlier buttons. */
+/** Uses each button's `preferredAnchor`, unless another covers less of the marks and buttons. */
 export function layOutPhotoButtons(
   buttons: AnchoredButton[],
   marks: Markup[],

@@ -6,7 +6,7 @@ it.each([
   ['build', 'forward', 'Fit', 'Build finished'],
   ['build', 'reverse', 'Remove', 'Taken apart']
 ] as const)(
-  'words a %s in %s order as "%s" and "%s"',
+  'gives a %s in %s order the headings "%s" and "%s"',
   (direction, order, partsHeading, finishedHeading) => {
     expect(getGuideWording(direction, order)).toEqual({ partsHeading, finishedHeading });
   }

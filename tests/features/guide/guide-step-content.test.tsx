@@ -92,7 +92,7 @@ describe('parts', () => {
   it("shows the state's parts under their heading and container label", async () => {
     await renderGuide(createGuide({ completedCount: 2 }));
 
-    for (const text of ['Put back', 'Bag A', '2 × Screw', 'Long one on the left']) {
+    for (const text of ['Put back', '3 parts', 'Bag A', '2 × Screw', 'Long one on the left']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import Tag from 'lucide-react-native/icons/tag';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
@@ -15,6 +16,7 @@ import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { getStepParts } from '@/features/guide/guide-step.repository';
 import type { StepSelection } from '@/features/guide/hooks/use-step-selection';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
+import { formatCount } from '@/lib/text';
 
 export interface StepDetailsHandle {
   scrollToPart(partId: string): void;
@@ -41,6 +43,7 @@ export function StepDetails({
   const viewportHeightRef = useRef(0);
   const rowLayoutsRef = useRef(new Map<string, LayoutRectangle>());
   const { partsHeading } = getGuideWording(progress.direction, progress.order);
+  const totalQuantity = sumBy(parts, part => part.quantity);
   const headingWithoutParts = stepIndex === 0 ? 'Start here' : 'Match this photo';
 
   useImperativeHandle(ref, () => ({
@@ -73,12 +76,14 @@ export function StepDetails({
         onChange={selection.selectSlot}
       />
       <View className="gap-0.5 py-2.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text role="heading" variant="heading">
             {parts.length > 0 ? partsHeading : headingWithoutParts}
           </Text>
+          {/* The last rows can be entirely below the viewport. */}
+          {parts.length > 1 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
           {state.containerLabel !== null && (
-            <Chip icon={Tag} label={state.containerLabel} variant="accent" />
+            <Chip icon={Tag} label={state.containerLabel} variant="accent" className="ml-auto" />
           )}
         </View>
         {state.changeNote !== null && (

@@ -1,13 +1,17 @@
 import Blend from 'lucide-react-native/icons/blend';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useAppServices } from '@/db/app-services';
-import { FooterButton } from '@/features/guide/components/footer-button';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { completeStep } from '@/features/guide/guide-run.repository';
+
+// Above this scale, two labels do not fit in one row of the narrowest screen.
+const MAX_OVERLAY_LABEL_FONT_SCALE = 1.2;
 
 interface StepFooterProps {
   progress: GuideProgress;
@@ -26,6 +30,8 @@ export function StepFooter({
 }: StepFooterProps): ReactElement {
   const { haptics } = useAppServices();
   const runTransaction = useTransaction();
+  const hasOverlayLabel = useWindowDimensions().fontScale <= MAX_OVERLAY_LABEL_FONT_SCALE;
+  const overlayProps = { label: 'Overlay', icon: Blend, isLocked, onPress: onOpenOverlay };
   const isCurrentStep = progress.status === 'inProgress' && progress.currentStateId === stateId;
   const returnLabels = {
     notStarted: 'Back to start',
@@ -44,31 +50,31 @@ export function StepFooter({
   }
 
   return (
-    <View className="flex-row flex-wrap gap-3">
-      <FooterButton
-        label="Overlay"
-        icon={Blend}
-        variant="secondary"
-        size="large"
-        className="grow"
-        isLocked={isLocked}
-        onPress={onOpenOverlay}
-      />
+    <View className="flex-row items-center gap-3">
+      {hasOverlayLabel ? (
+        <Button {...overlayProps} variant="secondary" size="large" />
+      ) : (
+        <IconButton
+          {...overlayProps}
+          size="large"
+          className="border-border bg-card rounded-lg border"
+        />
+      )}
       {isCurrentStep ? (
-        <FooterButton
+        <Button
           label="Done, next"
           icon={Check}
           size="large"
-          className="grow-12"
+          className="flex-1"
           isLocked={isLocked}
           onPress={completeCurrentStep}
         />
       ) : (
-        <FooterButton
+        <Button
           label={returnLabels[progress.status]}
           variant="tonal"
           size="large"
-          className="grow-12"
+          className="flex-1"
           isLocked={isLocked}
           onPress={onReturnToRun}
         />

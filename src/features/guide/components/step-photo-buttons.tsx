@@ -67,7 +67,7 @@ export function StepPhotoButtons({
         <Touchable
           aria-label={`Before: photo of step ${stepIndex}`}
           style={{ left: beforeBounds.x, top: beforeBounds.y, width: beforeBounds.width }}
-          className="absolute overflow-hidden rounded-md border-2 border-white bg-black"
+          className="absolute overflow-hidden rounded-md border-2 border-black bg-black"
           onPress={() => navigation.navigate('PhotoViewer', { photoId: previousPhoto.id })}
         >
           <PhotoThumbnail
