@@ -1,9 +1,9 @@
 import { runStartupTasks } from '@/app/use-startup-tasks';
 import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
 import { findPhoto } from '@/features/photos/photo.repository';
-import { failCalls } from '@tests/features/recording/recorder-fixture';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
 import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
+import { failCalls } from '@tests/support/fail-calls';
 import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
 import { createTestJpeg } from '@tests/support/test-images';
@@ -45,6 +45,15 @@ it('saves the queued shots in order at their insertion point after a kill', asyn
 
   expect(listPhotoWidths(nextServices)).toEqual([48, 10, 20, 48]);
   expectConsistentStorage(nextServices);
+});
+
+it('keeps the order of shots whose saves overlap', async () => {
+  const { services, takeShot } = createSession();
+  const shots = [await takeShot(10), await takeShot(20)];
+
+  await Promise.all(shots.map(shot => savePendingShot(services, shot)));
+
+  expect(listPhotoWidths(services)).toEqual([48, 10, 20, 48]);
 });
 
 it('keeps a shot through a launch on full storage', async () => {

@@ -1,22 +1,21 @@
 import type { AppServices } from '@/db/app-services';
 import { getPendingPaths } from '@/db/pending-deletions';
-import { getInsertPosition } from '@/features/capture/shot.repository';
 import { findProject } from '@/features/projects/project.repository';
 import { createStateFromPhoto } from '@/features/states/state-photo.service';
-import { discardCacheFile, resolveDocumentUri } from '@/platform/file-locations';
+import { resolveDocumentUri, storeCacheFile } from '@/platform/file-locations';
 
 // Encoding a photo takes seconds, and shots can queue up. A picture waits in this directory, with
 // its destination in its name, so that the next launch can save it after a kill.
 const PENDING_SHOT_DIRECTORY = 'pending-shots/';
 const FIELD_SEPARATOR = '_';
 
-interface ShotDestination {
+export interface ShotDestination {
   projectId: string;
   /** The number of states after the insertion point. */
   followingStateCount: number;
 }
 
-export interface PendingShot extends ShotDestination {
+interface PendingShot extends ShotDestination {
   /** Relative to the document directory. */
   path: string;
   takenAtMs: number;
@@ -40,12 +39,7 @@ export async function storePendingShot(
 ): Promise<PendingShot> {
   const fields = [Date.now(), projectId, followingStateCount, crypto.createUuid()];
   const shot = parseFileName(`${fields.join(FIELD_SEPARATOR)}.jpg`);
-  try {
-    await files.moveFile(pictureUri, resolveDocumentUri(files, shot.path));
-  } catch (error) {
-    await discardCacheFile(files, pictureUri);
-    throw error;
-  }
+  await storeCacheFile(files, pictureUri, shot.path);
   return shot;
 }
 
@@ -56,7 +50,7 @@ function commitPendingShot(
   return createStateFromPhoto(services, {
     projectId,
     sourceUri: resolveDocumentUri(services.files, path),
-    position: getInsertPosition(services.store.database, projectId, followingStateCount),
+    followingStateCount,
     obsoletePaths: [path]
   });
 }

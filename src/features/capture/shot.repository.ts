@@ -21,24 +21,15 @@ export interface Shot {
 }
 
 /**
- * Returns the position of a session's next state. A session is identified by the number of states
- * after its insertion point, which shots, moves and discards do not change.
+ * Returns the state directly before a session's insertion point. `followingStateCount` is the number
+ * of states after that point, which shots, moves and discards do not change.
  */
-export function getInsertPosition(
-  database: Database,
-  projectId: string,
-  followingStateCount: number
-): number {
-  return countStates(database, projectId) - followingStateCount;
-}
-
-/** Returns the state directly before the session's insertion point. */
 export function findLatestState(
   database: Database,
   projectId: string,
   followingStateCount: number
 ): CapturedState | undefined {
-  const position = getInsertPosition(database, projectId, followingStateCount) - 1;
+  const position = countStates(database, projectId) - followingStateCount - 1;
   return findStateAtPosition(database, projectId, position);
 }
 

@@ -1,20 +1,21 @@
 import { showChoiceDialog, showMessageDialog } from '@/components/ui/dialog';
 import type { PhotoSlot } from '@/db/schema/enums';
-import type { CapturedState } from '@/db/schema/state-tables';
 import {
   DETAIL_LIMIT_MESSAGE,
   findEmptyDetailSlot,
   getSlotColumn,
+  listPhotoIds,
   SLOT_LABELS,
   type OptionalSlot
 } from '@/features/states/photo-slots';
+import type { StateWithoutText } from '@/features/states/state.repository';
 
 /**
  * Resolves with the slot of `state` that a shot may go to, or null when it stays where it is. The
  * result is a filled slot only if the user agreed to replace its photo.
  */
 export async function resolveSlotConflict(
-  state: CapturedState,
+  state: StateWithoutText,
   requestedSlot: OptionalSlot,
   currentSlot?: PhotoSlot
 ): Promise<OptionalSlot | null> {
@@ -40,4 +41,20 @@ export async function resolveSlotConflict(
       { value: requestedSlot, label: 'Replace', variant: 'danger' }
     ]
   });
+}
+
+/** Like `resolveSlotConflict` on `target`, for a merge that needs `source` to have one photo. */
+export async function resolveMergeConflict(
+  source: StateWithoutText,
+  target: StateWithoutText,
+  requestedSlot: OptionalSlot
+): Promise<OptionalSlot | null> {
+  if (listPhotoIds(source).length === 1) {
+    return resolveSlotConflict(target, requestedSlot);
+  }
+  await showMessageDialog({
+    title: 'This state has other photos',
+    message: 'First remove its detail and tray photos, or make each one its own state.'
+  });
+  return null;
 }

@@ -8,6 +8,7 @@ import { commitWithPhoto } from '@/features/photos/photo-file.service';
 import { findPhoto, insertPhoto, replacePhotoFile } from '@/features/photos/photo.repository';
 import { getSlotColumn } from '@/features/states/photo-slots';
 import { setSlotPhoto } from '@/features/states/slot.repository';
+import { countStates } from '@/features/states/state-order.repository';
 import { getState, insertStates } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
 
@@ -15,8 +16,8 @@ interface NewStatePhoto {
   projectId: string;
   /** A local image file, which is left in place unless `obsoletePaths` names it. */
   sourceUri: string;
-  /** Defaults to the end of the project. */
-  position?: number;
+  /** The number of states that come after the new one. Defaults to 0. */
+  followingStateCount?: number;
   /** Stored files to delete once the state is committed. */
   obsoletePaths?: string[];
 }
@@ -24,13 +25,14 @@ interface NewStatePhoto {
 /** Stores the image as the primary photo of a new state and returns the state's id. */
 export async function createStateFromPhoto(
   services: AppServices,
-  { projectId, sourceUri, position, obsoletePaths = [] }: NewStatePhoto
+  { projectId, sourceUri, followingStateCount = 0, obsoletePaths = [] }: NewStatePhoto
 ): Promise<string> {
   const stateId = services.crypto.createUuid();
   const photoId = services.crypto.createUuid();
   await commitWithPhoto(services, {
     sourceUri,
     writeRows(transaction, file) {
+      const position = countStates(transaction, projectId) - followingStateCount;
       insertPhoto(transaction, { id: photoId, projectId, ...file });
       insertStates(transaction, projectId, [{ id: stateId, primaryPhotoId: photoId }], position);
       markFilesObsolete(transaction, obsoletePaths);

@@ -91,6 +91,19 @@ it('refuses a third detail photo and keeps the shot as a state', async () => {
   expect(getStoredStates(services)).toHaveLength(2);
 });
 
+it('says why a shot cannot move after its state gained another photo', async () => {
+  const { app } = await takeShotAfter();
+  await pressButton('Edit state 2');
+  await pressButton('Add detail photo');
+  await pressButton('Take photo');
+  await pressButton('Shutter');
+  await app.goBack();
+
+  await pressControl('radio', 'Parts tray');
+
+  expect(screen.getByText('This state has other photos')).toBeOnTheScreen();
+});
+
 it('offers the empty detail slot when the picked one is filled', async () => {
   const { services, photoId } = await takeShotAfter({ slots: ['detail1'] });
   await pressControl('radio', 'Detail 1');

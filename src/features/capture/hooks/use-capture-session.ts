@@ -7,11 +7,7 @@ import { commitDeletion } from '@/db/file-transactions';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import { useQuery } from '@/db/use-query';
-import {
-  savePendingShot,
-  storePendingShot,
-  type PendingShot
-} from '@/features/capture/pending-shot.service';
+import type { ShotDestination } from '@/features/capture/pending-shot.service';
 import {
   deleteShot,
   findLatestState,
@@ -19,18 +15,32 @@ import {
   moveShot,
   type Shot
 } from '@/features/capture/shot.repository';
-import { resolveSlotConflict } from '@/features/states/slot-conflict';
+import { resolveMergeConflict, resolveSlotConflict } from '@/features/states/slot-conflict';
 import type { MergeRecord } from '@/features/states/state-merge.repository';
 import { countStates } from '@/features/states/state-order.repository';
 import { getState } from '@/features/states/state.repository';
 
 export interface CaptureSession {
+  destination: ShotDestination;
   latestState: CapturedState | undefined;
   shot: Shot | undefined;
-  storeShot: (pictureUri: string) => Promise<PendingShot>;
-  saveShot: (pendingShot: PendingShot) => Promise<void>;
+  /** Makes the primary photo of `stateId` the session's `shot`. */
+  selectShot: (stateId: string) => void;
   changeSlot: (shot: Shot, slot: PhotoSlot) => void;
   discardShot: (shot: Shot) => void;
+}
+
+/** Resolves with null when the shot stays where it is. */
+async function resolveTargetSlot(
+  { state, slot, precedingState }: Shot,
+  requestedSlot: PhotoSlot
+): Promise<PhotoSlot | null> {
+  if (requestedSlot === 'primary' || precedingState === undefined) {
+    return requestedSlot;
+  }
+  return slot === 'primary'
+    ? resolveMergeConflict(state, precedingState, requestedSlot)
+    : resolveSlotConflict(state, requestedSlot, slot);
 }
 
 export function useCaptureSession(projectId: string, insertPosition?: number): CaptureSession {
@@ -43,20 +53,12 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
   const latestState = useQuery(findLatestState, projectId, followingStateCount);
   const latestShot = useQuery(findShot, projectId, followingStateCount, savedShot.photoId);
 
-  function storeShot(pictureUri: string): Promise<PendingShot> {
-    return storePendingShot(services, pictureUri, { projectId, followingStateCount });
-  }
-
-  async function saveShot(pendingShot: PendingShot): Promise<void> {
-    const stateId = await savePendingShot(services, pendingShot);
+  function selectShot(stateId: string): void {
     setSavedShot({ photoId: getState(database, stateId).primaryPhotoId });
   }
 
   const slotChange = useAsyncAction(async (shot: Shot, slot: PhotoSlot) => {
-    const targetSlot =
-      slot === 'primary' || shot.precedingState === undefined
-        ? slot
-        : await resolveSlotConflict(shot.precedingState, slot, shot.slot);
+    const targetSlot = await resolveTargetSlot(shot, slot);
     if (targetSlot === null) {
       return;
     }
@@ -75,8 +77,8 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
       title: 'Discard this photo?',
       message:
         shot.slot === 'primary'
-          ? `State ${shot.state.position + 1} is deleted with its photos, note and parts. This cannot be undone.`
-          : 'The photo is deleted. This cannot be undone.',
+          ? `State ${shot.state.position + 1} will be deleted with its photos, note and parts. This cannot be undone.`
+          : 'The photo will be deleted. This cannot be undone.',
       confirmLabel: 'Discard',
       isDestructive: true
     });
@@ -86,10 +88,10 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
   });
 
   return {
+    destination: { projectId, followingStateCount },
     latestState,
     shot: latestShot,
-    storeShot,
-    saveShot,
+    selectShot,
     changeSlot: slotChange.run,
     discardShot: discard.run
   };

@@ -5,6 +5,7 @@ import { useErrorReporter } from '@/components/hooks/use-error-reporter';
 import { useAppServices } from '@/db/app-services';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
 import type { CaptureSession } from '@/features/capture/hooks/use-capture-session';
+import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
 import { takePicture } from '@/features/capture/take-picture';
 import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 
@@ -16,23 +17,24 @@ interface ShotQueue {
   isSaving: boolean;
 }
 
-/** Calls `saveShot` for one picture at a time, so that a press during a save is not lost. */
+/** Saves one picture at a time, so that a press during a save is not lost. */
 export function useShotQueue(
   camera: CameraController,
-  { storeShot, saveShot }: CaptureSession
+  { destination, selectShot }: CaptureSession
 ): ShotQueue {
-  const { files, haptics } = useAppServices();
+  const services = useAppServices();
   const reportError = useErrorReporter();
   const [pictureCount, setPictureCount] = useState(0);
   const [settledCount, setSettledCount] = useState(0);
   const lastSaveRef = useRef(Promise.resolve());
 
   const capture = useAsyncAction(async () => {
-    const pendingShot = await storeShot(await takePicture(files, camera));
-    haptics.playHaptic('commit');
+    const pictureUri = await takePicture(services.files, camera);
+    const pendingShot = await storePendingShot(services, pictureUri, destination);
+    services.haptics.playHaptic('commit');
     setPictureCount(count => count + 1);
     lastSaveRef.current = lastSaveRef.current.then(async () => {
-      await saveShot(pendingShot).catch(reportError);
+      await savePendingShot(services, pendingShot).then(selectShot).catch(reportError);
       setSettledCount(count => count + 1);
     });
   });
