@@ -53,6 +53,15 @@ it('uses a state as the free detail of the previous state', async () => {
   ]);
 });
 
+it('shows the moved photo in the previous state', async () => {
+  const { app } = await openStateEditor(2);
+
+  await selectStateOption('Use as tray of previous state');
+
+  expect(app.getHeaderTitle()).toBe('State 1 of 1');
+  expect(screen.getByRole('tab', { name: 'Tray' })).toBeSelected();
+});
+
 it('refuses to merge a state that has other photos', async () => {
   const { services } = await openStateEditor([{}, { slots: ['tray'] }]);
 

@@ -6,19 +6,24 @@ import type { ReactElement } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { ActionMenu } from '@/components/ui/action-menu';
-import { showMessageDialog } from '@/components/ui/dialog';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { commitDeletion } from '@/db/file-transactions';
+import type { PhotoSlot } from '@/db/schema/enums';
 import { usePartMove } from '@/features/states/hooks/use-part-move';
 import { useStateDeletion } from '@/features/states/hooks/use-state-deletion';
-import { findEmptyDetailSlot, listPhotoIds, SLOT_LABELS } from '@/features/states/photo-slots';
-import { resolveSlotConflict } from '@/features/states/slot-conflict';
+import { findEmptyDetailSlot, SLOT_LABELS } from '@/features/states/photo-slots';
+import { resolveMergeConflict } from '@/features/states/slot-conflict';
 import { deleteSlotPhoto } from '@/features/states/slot.repository';
 import { mergeStateIntoSlot } from '@/features/states/state-merge.repository';
 import { findStateAtPosition, type StateWithoutText } from '@/features/states/state.repository';
 
-export function StateEditorMenu({ state }: { state: StateWithoutText }): ReactElement {
+interface StateEditorMenuProps {
+  state: StateWithoutText;
+  onOpenPosition: (position: number, slot: PhotoSlot) => void;
+}
+
+export function StateEditorMenu({ state, onOpenPosition }: StateEditorMenuProps): ReactElement {
   const services = useAppServices();
   const { id: stateId, projectId, position } = state;
   const deleteState = useStateDeletion();
@@ -29,18 +34,13 @@ export function StateEditorMenu({ state }: { state: StateWithoutText }): ReactEl
     if (target === undefined) {
       return;
     }
-    if (listPhotoIds(state).length > 1) {
-      await showMessageDialog({
-        title: 'This state has other photos',
-        message: 'First remove its detail and tray photos, or make each one its own state.'
-      });
-      return;
-    }
     const requestedSlot = slotKind === 'tray' ? 'tray' : (findEmptyDetailSlot(target) ?? 'detail2');
-    const slot = await resolveSlotConflict(target, requestedSlot);
+    const slot = await resolveMergeConflict(state, target, requestedSlot);
     if (slot === null) {
       return;
     }
+    // The editor closes if it still shows the merged state after the commit.
+    onOpenPosition(target.position, slot);
     await commitDeletion(services, transaction => {
       deleteSlotPhoto(transaction, target.id, slot);
       mergeStateIntoSlot(transaction, { stateId, targetStateId: target.id, slot });

@@ -6,6 +6,7 @@ import { HeaderButton } from '@/components/ui/header-button';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAppServices } from '@/db/app-services';
+import type { PhotoSlot } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
 import { StateDetailsForm } from '@/features/states/components/state-details-form';
 import { StateEditorMenu } from '@/features/states/components/state-editor-menu';
@@ -16,12 +17,12 @@ import {
   findStateWithoutText,
   type StateWithoutText
 } from '@/features/states/state.repository';
-import type { ScreenProps } from '@/navigation/root-stack';
+import type { RootStackParamList, ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
 interface StateHeaderProps {
   state: StateWithoutText;
-  onOpenState: (stateId: string) => void;
+  onOpenState: (params: RootStackParamList['StateEditor']) => void;
 }
 
 function StateHeader({ state, onOpenState }: StateHeaderProps): ReactElement {
@@ -29,10 +30,10 @@ function StateHeader({ state, onOpenState }: StateHeaderProps): ReactElement {
   const { projectId, position } = state;
   const stateCount = useQuery(countStates, projectId);
 
-  function openPosition(nextPosition: number): void {
+  function openPosition(nextPosition: number, slot?: PhotoSlot): void {
     const nextState = findStateAtPosition(database, projectId, nextPosition);
     if (nextState) {
-      onOpenState(nextState.id);
+      onOpenState({ stateId: nextState.id, slot });
     }
   }
 
@@ -50,7 +51,7 @@ function StateHeader({ state, onOpenState }: StateHeaderProps): ReactElement {
         disabled={position === stateCount - 1}
         onPress={() => openPosition(position + 1)}
       />
-      <StateEditorMenu state={state} />
+      <StateEditorMenu state={state} onOpenPosition={openPosition} />
     </ScreenHeader>
   );
 }
@@ -67,7 +68,7 @@ export function StateEditorScreen({
 
   return (
     <ScrollScreen>
-      <StateHeader state={state} onOpenState={stateId => navigation.replaceParams({ stateId })} />
+      <StateHeader state={state} onOpenState={params => navigation.replaceParams(params)} />
       <StatePhotoSection key={state.id} state={state} initialSlot={route.params.slot} />
       <StateDetailsForm projectId={state.projectId} stateId={state.id} />
     </ScrollScreen>
