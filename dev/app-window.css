@@ -8,6 +8,16 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* Focusing a field would scroll the sheet's `overflow: hidden` container, which a phone never does. */
+[role='dialog'] > div > div {
+  overflow: clip !important;
+}
+
 /* react-native-safe-area-context measures this element. The shell sets the two variables. */
 body > div[style*='safe-area-inset-top'] {
   padding-top: var(--frame-inset-top, env(safe-area-inset-top)) !important;
