@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull } from 'drizzle-orm';
+import { and, asc, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit/array';
 
 import type { GuideOrder } from '@/db/schema/enums';
@@ -35,11 +35,30 @@ export function getStepParts(database: Database, stateId: string): StepPart[] {
     .all();
 }
 
-/** Returns every part of the project once, in step order. */
-export function getGuideParts(
+export function countGuideParts(
+  database: Database,
+  projectId: string
+): { partCount: number; checkedCount: number; totalQuantity: number } {
+  const [counts] = database
+    .select({
+      partCount: count(),
+      checkedCount: count(checkedParts.partId),
+      totalQuantity: sql<number>`total(${parts.quantity})`
+    })
+    .from(states)
+    .innerJoin(parts, eq(parts.stateId, states.id))
+    .leftJoin(checkedParts, eq(checkedParts.partId, parts.id))
+    .where(eq(states.projectId, projectId))
+    .all();
+  return counts;
+}
+
+/** Returns the first `rowLimit` in step order. Before a run starts, every part is unchecked. */
+export function getUncheckedParts(
   database: Database,
   projectId: string,
-  order: GuideOrder
+  order: GuideOrder,
+  rowLimit: number
 ): GuidePart[] {
   return database
     .select({
@@ -50,8 +69,9 @@ export function getGuideParts(
     .from(states)
     .innerJoin(parts, eq(parts.stateId, states.id))
     .leftJoin(checkedParts, eq(checkedParts.partId, parts.id))
-    .where(eq(states.projectId, projectId))
+    .where(and(eq(states.projectId, projectId), isNull(checkedParts.partId)))
     .orderBy(sortByStep(order), asc(parts.position))
+    .limit(rowLimit)
     .all();
 }
 

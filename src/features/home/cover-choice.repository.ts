@@ -12,8 +12,12 @@ export interface CoverChoice {
   slot: PhotoSlot;
 }
 
-/** Returns every photo of the project by state, with each state's primary photo first. */
-export function getCoverChoices(database: Database, projectId: string): CoverChoice[] {
+/** Returns the first `rowLimit` photos by state, with each state's primary photo first. */
+export function getCoverChoices(
+  database: Database,
+  projectId: string,
+  rowLimit: number
+): CoverChoice[] {
   const { primaryPhotoId, detail1PhotoId, detail2PhotoId, trayPhotoId } = states;
   const slot = sql<PhotoSlot>`case ${photos.id}
     when ${primaryPhotoId} then 'primary'
@@ -36,5 +40,6 @@ export function getCoverChoices(database: Database, projectId: string): CoverCho
     )
     .where(eq(states.projectId, projectId))
     .orderBy(states.position, sql`${photos.id} <> ${primaryPhotoId}`, slot)
+    .limit(rowLimit)
     .all();
 }

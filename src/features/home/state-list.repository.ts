@@ -26,8 +26,12 @@ export const firstPartName = sql<string | null>`(
   order by ${parts.position} limit 1
 )`;
 
-/** Returns the project's states in captured order, in one statement. */
-export function getStateSummaries(database: Database, projectId: string): StateSummary[] {
+/** Returns the project's first `rowLimit` states in captured order, in one statement. */
+export function getStateSummaries(
+  database: Database,
+  projectId: string,
+  rowLimit: number
+): StateSummary[] {
   return database
     .select({
       id: states.id,
@@ -49,5 +53,16 @@ export function getStateSummaries(database: Database, projectId: string): StateS
     .innerJoin(photos, eq(photos.id, states.primaryPhotoId))
     .where(eq(states.projectId, projectId))
     .orderBy(states.position)
+    .limit(rowLimit)
     .all();
+}
+
+export function sumPartQuantities(database: Database, projectId: string): number {
+  const [{ totalQuantity }] = database
+    .select({ totalQuantity: sql<number>`total(${parts.quantity})` })
+    .from(states)
+    .innerJoin(parts, eq(parts.stateId, states.id))
+    .where(eq(states.projectId, projectId))
+    .all();
+  return totalQuantity;
 }

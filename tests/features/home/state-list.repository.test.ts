@@ -3,6 +3,8 @@ import { getStateSummaries } from '@/features/home/state-list.repository';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { createProject, type StateOptions } from '@tests/support/factories';
 
+const ROW_LIMIT = 10;
+
 function createStates(states: StateOptions[]) {
   const services = createTestAppServices();
   createProject(services, { title: 'Other project', states: [{ parts: [{ name: 'Fuse' }] }] });
@@ -12,7 +14,9 @@ function createStates(states: StateOptions[]) {
 it('sums the part quantities of each state', () => {
   const { database, projectId } = createStates([{ parts: [{ quantity: 1 }, { quantity: 4 }] }, {}]);
 
-  expect(getStateSummaries(database, projectId).map(state => state.partCount)).toEqual([5, 0]);
+  expect(getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.partCount)).toEqual([
+    5, 0
+  ]);
 });
 
 it('names the first part of each state', () => {
@@ -21,22 +25,23 @@ it('names the first part of each state', () => {
     {}
   ]);
 
-  expect(getStateSummaries(database, projectId).map(state => state.firstPartName)).toEqual([
-    'Lid',
-    null
-  ]);
+  expect(
+    getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.firstPartName)
+  ).toEqual(['Lid', null]);
 });
 
 it('counts the filled photo slots of each state', () => {
   const { database, projectId } = createStates([{ slots: ['detail2', 'tray'] }, {}]);
 
-  expect(getStateSummaries(database, projectId).map(state => state.photoCount)).toEqual([3, 1]);
+  expect(getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.photoCount)).toEqual([
+    3, 1
+  ]);
 });
 
 it('offers every photo as a cover, by state and slot', () => {
   const { database, projectId } = createStates([{ slots: ['tray', 'detail1'] }, {}]);
 
-  expect(getCoverChoices(database, projectId)).toMatchObject([
+  expect(getCoverChoices(database, projectId, ROW_LIMIT)).toMatchObject([
     { statePosition: 0, slot: 'primary' },
     { statePosition: 0, slot: 'detail1' },
     { statePosition: 0, slot: 'tray' },

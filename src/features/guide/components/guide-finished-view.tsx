@@ -5,6 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ActionMenu } from '@/components/ui/action-menu';
 import { useAnnouncement } from '@/components/ui/announcement';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -12,11 +14,10 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useQuery } from '@/db/use-query';
-import { FooterButton } from '@/features/guide/components/footer-button';
 import { GuidePartList } from '@/features/guide/components/guide-part-list';
 import { getGuideWording, getStepIndex } from '@/features/guide/guide-order';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
-import { getGuideParts, type GuidePart } from '@/features/guide/guide-step.repository';
+import { countGuideParts, type GuidePart } from '@/features/guide/guide-step.repository';
 import { useGuideActions } from '@/features/guide/hooks/use-guide-actions';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
 import { PhotoView } from '@/features/markup/components/photo-view';
@@ -29,6 +30,7 @@ import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 const GUTTERS_PX = 32;
 const MAX_PHOTO_WIDTH_PX = 560;
+const PHOTO_HEIGHT_FRACTIONS = { withParts: 0.28, withoutParts: 0.4 };
 
 function formatRunSummary({ stepCount, runCount, finishedAt }: GuideProgress): string {
   return compact([
@@ -60,12 +62,12 @@ export function GuideFinishedView({
   const { width, height } = useWindowDimensions();
   const { undoAction, resetAction } = useGuideActions(progress);
   const photo = useStepPhoto(progress, stepCount - 1);
-  const parts = useQuery(getGuideParts, projectId, order);
-  const isChecklistUsed = parts.some(part => part.isChecked);
-  const uncheckedParts = isChecklistUsed ? parts.filter(part => !part.isChecked) : [];
+  const { partCount, checkedCount } = useQuery(countGuideParts, projectId);
+  const isChecklistUsed = checkedCount > 0;
+  const uncheckedCount = isChecklistUsed ? partCount - checkedCount : 0;
   const maxPhotoSize = {
     width: Math.min(width - GUTTERS_PX, MAX_PHOTO_WIDTH_PX),
-    height: height * (uncheckedParts.length > 0 ? 0.28 : 0.4)
+    height: height * PHOTO_HEIGHT_FRACTIONS[uncheckedCount > 0 ? 'withParts' : 'withoutParts']
   };
   const { finishedHeading } = getGuideWording(direction, order);
   useAnnouncement(finishedHeading);
@@ -74,15 +76,15 @@ export function GuideFinishedView({
     <View>
       <View className="items-center">
         {photo && (
-          <View style={fitInside(photo, maxPhotoSize)}>
+          <Card style={fitInside(photo, maxPhotoSize)}>
             <PhotoView
               photo={photo}
               label="Photo of the last step"
               isMarkupVisible={false}
-              className="bg-muted flex-1 rounded-lg"
+              className="flex-1"
               recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
             />
-          </View>
+          </Card>
         )}
         <View className="border-background bg-primary -mt-8 h-16 w-16 items-center justify-center rounded-full border-4">
           <Icon icon={Check} tone="white" size={28} />
@@ -94,7 +96,7 @@ export function GuideFinishedView({
           {formatRunSummary(progress)}
         </Text>
       </View>
-      {uncheckedParts.length > 0 && <SectionHeader title="Not ticked off" />}
+      {uncheckedCount > 0 && <SectionHeader title="Not ticked off" />}
     </View>
   );
 
@@ -102,12 +104,12 @@ export function GuideFinishedView({
     <Screen
       footer={
         <>
-          <FooterButton
+          <Button
             label="Back to project"
             isLocked={isFooterLocked}
             onPress={() => navigation.popTo('Project', { projectId })}
           />
-          <FooterButton
+          <Button
             label={resetAction.label}
             icon={resetAction.icon}
             variant="secondary"
@@ -121,8 +123,10 @@ export function GuideFinishedView({
         <ActionMenu label="Guide options" actions={[undoAction]} />
       </ScreenHeader>
       <GuidePartList
+        projectId={projectId}
+        order={order}
+        partCount={uncheckedCount}
         header={header}
-        parts={uncheckedParts}
         renderRow={part => (
           <ListRow
             title={formatPartLabel(part)}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
@@ -17,12 +18,11 @@ import { useAppServices } from '@/db/app-services';
 import { GUIDE_ORDERS } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
-import { FooterButton } from '@/features/guide/components/footer-button';
 import { GuidePartList } from '@/features/guide/components/guide-part-list';
-import { getStepIndex, ORDER_LABELS } from '@/features/guide/guide-order';
+import { getDefaultOrder, getStepIndex, ORDER_LABELS } from '@/features/guide/guide-order';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { startGuideRun } from '@/features/guide/guide-run.repository';
-import { getGuideParts } from '@/features/guide/guide-step.repository';
+import { countGuideParts } from '@/features/guide/guide-step.repository';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
 import { formatPartLabel } from '@/features/parts/part-label';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
@@ -38,10 +38,10 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
   const { projectId, stepCount, runCount } = progress;
   const { crypto } = useAppServices();
   const runTransaction = useTransaction();
-  const [order, setOrder] = useState(progress.order);
+  const [order, setOrder] = useState(getDefaultOrder(progress.direction));
   const guide = { projectId, order, stepCount };
   const project = useQuery(findProject, projectId);
-  const parts = useQuery(getGuideParts, projectId, order);
+  const { partCount, totalQuantity } = useQuery(countGuideParts, projectId);
   const firstPhoto = useStepPhoto(guide, 0);
   const lastPhoto = useStepPhoto(guide, stepCount - 1);
 
@@ -71,8 +71,8 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
         </View>
         <EndpointPhoto photo={lastPhoto} caption={`After ${formatCount(stepCount, 'step')}`} />
       </View>
-      <SectionHeader title={parts.length > 0 ? `Parts you will need (${parts.length})` : 'Parts'} />
-      {parts.length === 0 && (
+      <SectionHeader title={partCount > 0 ? `Parts you will need (${totalQuantity})` : 'Parts'} />
+      {partCount === 0 && (
         <Card className="p-3.5">
           <Text tone="muted">This project lists no parts. Match each photo in turn.</Text>
         </Card>
@@ -82,14 +82,14 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
 
   return (
     <Screen
-      footer={
-        <FooterButton label="Start" size="large" isLocked={isFooterLocked} onPress={startRun} />
-      }
+      footer={<Button label="Start" size="large" isLocked={isFooterLocked} onPress={startRun} />}
     >
       <ScreenHeader title="Follow guide" />
       <GuidePartList
+        projectId={projectId}
+        order={order}
+        partCount={partCount}
         header={header}
-        parts={parts}
         renderRow={part => (
           <ListRow
             title={formatPartLabel(part)}

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { sumBy } from 'es-toolkit/math';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { END_REACHED_THRESHOLD, useRowLimit } from '@/components/hooks/use-row-limit';
 import { CardSegment } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,7 +13,11 @@ import { Text } from '@/components/ui/text';
 import { useQuery } from '@/db/use-query';
 import { getStepIndex } from '@/features/guide/guide-order';
 import { findGuideProgress, type GuideProgress } from '@/features/guide/guide-progress.repository';
-import type { PartGroup } from '@/features/home/part-inventory.repository';
+import {
+  getPartGroups,
+  type PartGroup,
+  type PartTotals
+} from '@/features/home/part-inventory.repository';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
@@ -69,16 +73,23 @@ function PartUseRow({ projectId, group, useIndex, guide }: PartUseRowProps): Rea
 
 interface PartInventoryListProps {
   projectId: string;
-  groups: PartGroup[];
+  filter: string;
+  totals: PartTotals;
 }
 
-export function PartInventoryList({ projectId, groups }: PartInventoryListProps): ReactElement {
+export function PartInventoryList({
+  projectId,
+  filter,
+  totals
+}: PartInventoryListProps): ReactElement {
   const contentStyle = useInsetListContentStyle();
   const progress = useQuery(findGuideProgress, projectId);
   const guide = progress?.status === 'notStarted' ? undefined : progress;
+  const { rowLimit, loadMoreRows } = useRowLimit();
+  const groups = useQuery(getPartGroups, projectId, filter, rowLimit);
   const rows = groups.flatMap(group => group.uses.map((_, useIndex) => ({ group, useIndex })));
-  const totalQuantity = sumBy(groups, group => group.totalQuantity);
-  const summary = `${formatCount(totalQuantity, 'part')} · ${formatCount(groups.length, 'kind')}`;
+  const { totalQuantity, groupCount } = totals;
+  const summary = `${formatCount(totalQuantity, 'part')} · ${formatCount(groupCount, 'kind')}`;
 
   return (
     <FlashList
@@ -86,6 +97,8 @@ export function PartInventoryList({ projectId, groups }: PartInventoryListProps)
       keyExtractor={({ group, useIndex }) => group.uses[useIndex].id}
       renderItem={({ item }) => <PartUseRow projectId={projectId} guide={guide} {...item} />}
       ListHeaderComponent={<SectionHeader title={summary} className="mt-0" />}
+      onEndReached={() => loadMoreRows(rows.length)}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

@@ -1,20 +1,15 @@
-import { sumBy } from 'es-toolkit/math';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
-import type { StateSummary } from '@/features/home/state-list.repository';
+import { useQuery } from '@/db/use-query';
+import { sumPartQuantities } from '@/features/home/state-list.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-interface StateListHeadingProps {
-  projectId: string;
-  states: StateSummary[];
-}
-
-export function StateListHeading({ projectId, states }: StateListHeadingProps): ReactElement {
+export function StateListHeading({ projectId }: { projectId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const partCount = sumBy(states, state => state.partCount);
+  const partCount = useQuery(sumPartQuantities, projectId);
 
   return (
     <SectionHeader title="States" className="mt-1 min-h-12">

@@ -3,20 +3,29 @@ import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
+import { useRowLimit } from '@/components/hooks/use-row-limit';
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
+import { useQuery } from '@/db/use-query';
 import { MoveStateSheet } from '@/features/home/components/move-state-sheet';
 import { StateRow } from '@/features/home/components/state-row';
 import { useStateMover } from '@/features/home/hooks/use-state-mover';
-import type { StateSummary } from '@/features/home/state-list.repository';
+import { getStateSummaries, type StateSummary } from '@/features/home/state-list.repository';
 
 interface StateListProps {
   projectId: string;
-  states: StateSummary[];
+  stateCount: number;
   header: ReactElement;
   emptyView: ReactElement;
 }
 
-export function StateList({ projectId, states, header, emptyView }: StateListProps): ReactElement {
+export function StateList({
+  projectId,
+  stateCount,
+  header,
+  emptyView
+}: StateListProps): ReactElement {
+  const { rowLimit, loadMoreRows } = useRowLimit();
+  const states = useQuery(getStateSummaries, projectId, rowLimit);
   const [stateToMove, setStateToMove] = useState<StateSummary | null>(null);
   const moveState = useStateMover();
   // Excludes the gutters, where the system's back gesture starts.
@@ -33,12 +42,13 @@ export function StateList({ projectId, states, header, emptyView }: StateListPro
           <StateRow
             projectId={projectId}
             state={item}
-            stateCount={states.length}
+            stateCount={stateCount}
             onMove={moveState}
             onChoosePosition={setStateToMove}
           />
         )}
         onReorder={({ from, to }) => moveState(states[from], to)}
+        onEndReached={() => loadMoreRows(states.length)}
         panGesture={panGesture}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyView}
@@ -49,7 +59,7 @@ export function StateList({ projectId, states, header, emptyView }: StateListPro
       {stateToMove && (
         <MoveStateSheet
           state={stateToMove}
-          stateCount={states.length}
+          stateCount={stateCount}
           onMove={moveState}
           onClose={() => setStateToMove(null)}
         />

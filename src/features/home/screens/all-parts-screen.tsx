@@ -7,7 +7,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { EmptyView } from '@/components/ui/status-view';
 import { useQuery } from '@/db/use-query';
 import { PartInventoryList } from '@/features/home/components/part-inventory-list';
-import { getPartGroups } from '@/features/home/part-inventory.repository';
+import { getPartTotals } from '@/features/home/part-inventory.repository';
 import { findProject } from '@/features/projects/project.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
@@ -27,16 +27,16 @@ const NO_MATCHES_CONTENT = {
 export function AllPartsScreen({ route }: ScreenProps<'AllParts'>): ReactElement {
   const { projectId } = route.params;
   const [filter, setFilter] = useState('');
-  const groups = useQuery(getPartGroups, projectId, filter);
+  const totals = useQuery(getPartTotals, projectId, filter);
   useRemoveScreenWhen(useQuery(findProject, projectId) === undefined);
 
   return (
     <Screen scrollsUnderHomeBar>
       <SearchField label="Filter parts" onSearch={setFilter} className="mx-4 my-2" />
-      {groups.length === 0 ? (
+      {totals.groupCount === 0 ? (
         <EmptyView {...(filter.trim() === '' ? NO_PARTS_CONTENT : NO_MATCHES_CONTENT)} />
       ) : (
-        <PartInventoryList key={filter} projectId={projectId} groups={groups} />
+        <PartInventoryList key={filter} projectId={projectId} filter={filter} totals={totals} />
       )}
     </Screen>
   );

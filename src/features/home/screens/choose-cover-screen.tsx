@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { END_REACHED_THRESHOLD, useRowLimit } from '@/components/hooks/use-row-limit';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -64,7 +65,8 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
   const { projectId } = route.params;
   const project = useQuery(findProject, projectId);
   const coverPhoto = useQuery(findCoverPhoto, projectId);
-  const choices = useQuery(getCoverChoices, projectId);
+  const { rowLimit, loadMoreRows } = useRowLimit();
+  const choices = useQuery(getCoverChoices, projectId, rowLimit);
   const runTransaction = useTransaction();
   useRemoveScreenWhen(project === undefined);
 
@@ -97,6 +99,8 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
             onSelect={saveCover}
           />
         )}
+        onEndReached={() => loadMoreRows(choices.length)}
+        onEndReachedThreshold={END_REACHED_THRESHOLD}
         contentContainerStyle={styles.grid}
       />
     </Screen>

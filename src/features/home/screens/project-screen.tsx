@@ -17,9 +17,9 @@ import { StateList } from '@/features/home/components/state-list';
 import { StateListHeading } from '@/features/home/components/state-list-heading';
 import { usePhotoCaptureLauncher } from '@/features/home/hooks/use-photo-capture-launcher';
 import { recordOpenedDate } from '@/features/home/opened-date.service';
-import { getStateSummaries } from '@/features/home/state-list.repository';
 import { findProject } from '@/features/projects/project.repository';
 import { VideoDraftCards } from '@/features/recording/components/video-draft-cards';
+import { countStates } from '@/features/states/state-order.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
@@ -34,7 +34,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
   const { projectId } = route.params;
   const { store } = useAppServices();
   const project = useQuery(findProject, projectId);
-  const states = useQuery(getStateSummaries, projectId);
+  const stateCount = useQuery(countStates, projectId);
   const openPhotoCapture = usePhotoCaptureLauncher(projectId);
   useRemoveScreenWhen(project === undefined);
   useEffect(() => recordOpenedDate(store, projectId), [store, projectId]);
@@ -43,7 +43,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
     return null;
   }
 
-  const hasStates = states.length > 0;
+  const hasStates = stateCount > 0;
 
   return (
     <Screen
@@ -59,18 +59,18 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         )
       }
     >
-      <ProjectHeader project={project} stateCount={states.length} />
+      <ProjectHeader project={project} stateCount={stateCount} />
       <StateList
         projectId={projectId}
-        states={states}
+        stateCount={stateCount}
         header={
           <View>
             <View className="gap-3">
-              <ProjectOverview project={project} stateCount={states.length} />
+              <ProjectOverview project={project} stateCount={stateCount} />
               <CaptureOptions projectId={projectId} />
               <VideoDraftCards projectId={projectId} />
             </View>
-            {hasStates && <StateListHeading projectId={projectId} states={states} />}
+            {hasStates && <StateListHeading projectId={projectId} />}
           </View>
         }
         emptyView={
