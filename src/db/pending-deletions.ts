@@ -32,11 +32,12 @@ export function clearPendingPaths(transaction: Transaction, paths: string[]): nu
     .all().length;
 }
 
+/** Reads one JSON value: mapping thousands of rows would delay the first screen. */
 export function getPendingPaths(database: Database, reason?: DeletionReason): string[] {
-  return database
-    .select({ path: pendingFileDeletions.path })
+  const [{ pathsJson }] = database
+    .select({ pathsJson: sql<string>`json_group_array(${pendingFileDeletions.path})` })
     .from(pendingFileDeletions)
     .where(reason && eq(pendingFileDeletions.reason, reason))
-    .all()
-    .map(row => row.path);
+    .all();
+  return JSON.parse(pathsJson);
 }

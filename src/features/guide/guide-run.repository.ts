@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { insertRows } from '@/db/insert-rows';
 import type { GuideOrder } from '@/db/schema/enums';
 import { checkedParts, completedSteps, guideRuns } from '@/db/schema/guide-tables';
 import type { Transaction } from '@/db/transaction';
-import { getStatePosition } from '@/features/guide/guide-order';
 import { findGuideProgress } from '@/features/guide/guide-progress.repository';
-import { findStateAtPosition } from '@/features/states/state.repository';
 import type { Database } from '@/platform/services/database';
 
 type GuideRun = typeof guideRuns.$inferSelect;
@@ -28,6 +27,17 @@ function getStartedRun(database: Database, projectId: string): GuideRun {
     throw new Error(`No guide run is started for projectId ${projectId}`);
   }
   return run;
+}
+
+/** Returns them in completion order. `completedAt` is equal for all the steps of an imported run. */
+function getCompletedStateIds(database: Database, guideRunId: string): string[] {
+  return database
+    .select({ stateId: completedSteps.stateId })
+    .from(completedSteps)
+    .where(eq(completedSteps.guideRunId, guideRunId))
+    .orderBy(sql`rowid`)
+    .all()
+    .map(row => row.stateId);
 }
 
 /** `id` is used only for the project's first run. */
@@ -54,18 +64,12 @@ export function completeStep(transaction: Transaction, projectId: string, stateI
   }
 }
 
-/** Makes the step before the current one incomplete, if there is one. */
+/** Makes the most recently completed step incomplete, wherever its state is in the order now. */
 export function undoLastStep(transaction: Transaction, projectId: string): void {
-  const progress = findGuideProgress(transaction, projectId);
-  const state =
-    progress &&
-    findStateAtPosition(
-      transaction,
-      projectId,
-      getStatePosition(progress, progress.currentIndex - 1)
-    );
-  if (state) {
-    transaction.delete(completedSteps).where(eq(completedSteps.stateId, state.id)).run();
+  const guideRunId = getStartedRun(transaction, projectId).id;
+  const stateId = getCompletedStateIds(transaction, guideRunId).at(-1);
+  if (stateId !== undefined) {
+    transaction.delete(completedSteps).where(eq(completedSteps.stateId, stateId)).run();
   }
 }
 
@@ -117,11 +121,6 @@ export function findGuideRunSnapshot(
   if (run === undefined) {
     return undefined;
   }
-  const stepRows = database
-    .select()
-    .from(completedSteps)
-    .where(eq(completedSteps.guideRunId, run.id))
-    .all();
   const partRows = database
     .select()
     .from(checkedParts)
@@ -131,7 +130,7 @@ export function findGuideRunSnapshot(
   return {
     order: run.order,
     runCount: run.runCount,
-    completedStateIds: stepRows.map(row => row.stateId),
+    completedStateIds: getCompletedStateIds(database, run.id),
     checkedPartIds: partRows.map(row => row.partId)
   };
 }
@@ -151,13 +150,9 @@ export function restoreGuideRun(
     .insert(guideRuns)
     .values({ ...run, startedAt: hasProgress ? now : null })
     .run();
-  for (const stateId of completedStateIds) {
-    transaction
-      .insert(completedSteps)
-      .values({ stateId, guideRunId: run.id, completedAt: now })
-      .run();
-  }
-  for (const partId of checkedPartIds) {
-    transaction.insert(checkedParts).values({ partId, guideRunId: run.id }).run();
-  }
+  const guideRunId = run.id;
+  const stepRows = completedStateIds.map(stateId => ({ stateId, guideRunId, completedAt: now }));
+  const partRows = checkedPartIds.map(partId => ({ partId, guideRunId }));
+  insertRows(transaction, completedSteps, stepRows);
+  insertRows(transaction, checkedParts, partRows);
 }

@@ -41,6 +41,14 @@ export function findProject(database: Database, projectId: string): Project | un
   return database.select().from(projects).where(eq(projects.id, projectId)).get();
 }
 
+/** Unlike `findProject`, its result does not change with each edit of the project's content. */
+export function findProjectDirection(
+  database: Database,
+  projectId: string
+): ProjectDirection | undefined {
+  return findProject(database, projectId)?.direction;
+}
+
 export function insertProject(
   transaction: Transaction,
   { id, ...details }: ProjectDetails & { id: string }

@@ -1,3 +1,7 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { markup, parts, states } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
 import { getParts, moveParts } from '@/features/parts/part.repository';
 import { clearInvalidPinLinks } from '@/features/states/slot.repository';
@@ -26,10 +30,59 @@ export function movePartsToPreviousState(
   updateStateText(transaction, source.id, { changeNote: null, containerLabel: null });
 }
 
-/** Ascending order empties each state before it receives the content of the next one. */
+/** Moves the content of each state after position 1 back by one. The state there must be empty. */
+function shiftLaterContent(transaction: Transaction, projectId: string): void {
+  const source = alias(states, 'source');
+  const isTarget = and(eq(states.projectId, projectId), gt(states.position, 0));
+  const isSourceOfTarget = and(
+    eq(source.projectId, projectId),
+    eq(source.position, sql`${states.position} + 1`)
+  );
+  const moves = transaction
+    .select({
+      partId: sql`${parts.id}`.as('moved_part_id'),
+      stateId: sql`${states.id}`.as('target_id')
+    })
+    .from(states)
+    .innerJoin(source, isSourceOfTarget)
+    .innerJoin(parts, eq(parts.stateId, source.id))
+    .where(isTarget)
+    .as('moves');
+
+  transaction
+    .update(markup)
+    .set({ partId: null })
+    .from(moves)
+    .where(eq(markup.partId, moves.partId))
+    .run();
+  // SQLite evaluates the FROM clause before it changes the first row.
+  transaction
+    .update(parts)
+    .set({ stateId: sql`${moves.stateId}` })
+    .from(moves)
+    .where(eq(parts.id, moves.partId))
+    .run();
+  transaction
+    .update(states)
+    .set({
+      changeNote: source.changeNote,
+      containerLabel: source.containerLabel,
+      searchText: source.searchText
+    })
+    .from(source)
+    .where(and(isTarget, isSourceOfTarget))
+    .run();
+  transaction
+    .update(states)
+    .set({ changeNote: null, containerLabel: null, searchText: '' })
+    .where(and(isTarget, eq(states.position, countStates(transaction, projectId) - 1)))
+    .run();
+}
+
+/** Equals `movePartsToPreviousState` at each position in turn, in a fixed number of statements. */
 export function moveAllPartsToPreviousStates(transaction: Transaction, projectId: string): void {
-  const stateCount = countStates(transaction, projectId);
-  for (let position = 1; position < stateCount; position += 1) {
-    movePartsToPreviousState(transaction, projectId, position);
+  if (countStates(transaction, projectId) > 1) {
+    movePartsToPreviousState(transaction, projectId, 1);
+    shiftLaterContent(transaction, projectId);
   }
 }

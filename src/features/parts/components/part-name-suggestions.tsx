@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChipButton } from '@/components/ui/chip';
@@ -17,7 +17,9 @@ export function PartNameSuggestions({
   text,
   onSelect
 }: PartNameSuggestionsProps): ReactElement | null {
-  const names = useQuery(getPartNameSuggestions, text, partId);
+  // The query scans every part, so the keystroke renders first.
+  const deferredText = useDeferredValue(text);
+  const names = useQuery(getPartNameSuggestions, deferredText, partId);
   if (names.length === 0) {
     return null;
   }
