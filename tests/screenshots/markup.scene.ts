@@ -5,8 +5,18 @@ import {
   openSampleState,
   tapCanvas
 } from '@tests/e2e/support/markup-actions';
-import { openAppWithSamples, reloadApp } from '@tests/e2e/support/preview-actions';
-import { clickButton } from '@tests/e2e/support/user-actions';
+import {
+  openApp,
+  openAppWithSamples,
+  reloadApp,
+  updatePreviewSettings
+} from '@tests/e2e/support/preview-actions';
+import {
+  clickButton,
+  createProject,
+  getButton,
+  getVisibleText
+} from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 test('photo viewer and markup editor', async ({ page }) => {
@@ -44,6 +54,38 @@ test('photo viewer and markup editor', async ({ page }) => {
   await captureScreen(page, 'markup/part-sheet');
   await page.getByRole('textbox', { name: 'New part' }).fill('Scr');
   await captureScreen(page, 'markup/part-sheet-new-part');
+});
+
+test('portrait photo', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, 'Kitchen radio');
+  await clickButton(page, 'Photo capture');
+  await clickButton(page, 'Shutter');
+  await getVisibleText(page, 'Saved as state 1').waitFor();
+  await clickButton(page, 'Close');
+  await clickButton(page, /^1\. /);
+  await openMarkupEditor(page);
+  await clickButton(page, 'Marks');
+  await captureScreen(page, 'markup/marks-sheet-empty');
+  await clickButton(page, 'Close');
+
+  await dragOnCanvas(page, [-80, 180], [50, 60]);
+  await page.getByRole('radio', { name: 'Pin' }).click();
+  await page.getByRole('radio', { name: 'Blue' }).click();
+  await tapCanvas(page, [-133, -79]);
+  await tapCanvas(page, [133, -79]);
+  await captureScreen(page, 'markup/editor-portrait');
+
+  await updatePreviewSettings(page, { isStorageFull: true });
+  await tapCanvas(page, [133, 79]);
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'markup/editor-storage-full');
+
+  await clickButton(page, 'OK');
+  await updatePreviewSettings(page, { isStorageFull: false });
+  await clickButton(page, 'Done');
+  await clickButton(page, 'View primary photo');
+  await captureScreen(page, 'markup/viewer-portrait');
 });
 
 test.describe('missing photo file', () => {

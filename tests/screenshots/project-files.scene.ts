@@ -2,32 +2,26 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { test } from '@tests/e2e/support/fixtures';
+import { openSampleState } from '@tests/e2e/support/markup-actions';
 import {
   openAppWithSamples,
   pickFiles,
   reloadApp,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
-import { clickButton, getButton } from '@tests/e2e/support/user-actions';
+import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
-/** Suspends the next task at its sixth checksum, so that its progress can be captured. */
-async function suspendNextTask(page: Page) {
+/** Appends a 17 MB trailer to the next encoded photo, which then exceeds the limit for one photo. */
+async function padNextPhoto(page: Page) {
   await page.evaluate(() => {
-    const computeDigest = crypto.subtle.digest.bind(crypto.subtle);
-    let callCount = 0;
-    crypto.subtle.digest = async (...parameters) => {
-      callCount += 1;
-      if (callCount === 6) {
-        await new Promise(resolve => window.addEventListener('resume-task', resolve));
-      }
-      return computeDigest(...parameters);
+    const { blob } = Response.prototype;
+    Response.prototype.blob = async function () {
+      Response.prototype.blob = blob;
+      return new Blob([await this.blob(), new Uint8Array(17_000_000)]);
     };
   });
-}
-
-async function resumeTask(page: Page) {
-  await page.evaluate(() => window.dispatchEvent(new Event('resume-task')));
 }
 
 test('export and import', async ({ page }) => {
@@ -40,10 +34,11 @@ test('export and import', async ({ page }) => {
   await captureScreen(page, 'project-files/export-printable');
 
   await page.getByRole('radio', { name: 'Project file' }).click();
-  await suspendNextTask(page);
+  const resumeExport = await suspendTask(page, 'digest', 6);
   await clickButton(page, 'Share file');
+  await getVisibleText(page, '38%').waitFor();
   await captureScreen(page, 'project-files/export-progress');
-  const [download] = await Promise.all([page.waitForEvent('download'), resumeTask(page)]);
+  const [download] = await Promise.all([page.waitForEvent('download'), resumeExport()]);
   const buffer = readFileSync(await download.path());
   const file = { name: download.suggestedFilename(), mimeType: 'application/zip', buffer };
 
@@ -54,12 +49,12 @@ test('export and import', async ({ page }) => {
   await getButton(page, 'Choose another file').waitFor();
   await captureScreen(page, 'project-files/import-rejected');
 
-  await suspendNextTask(page);
+  const resumeValidation = await suspendTask(page, 'digest', 6);
   await pickFiles(getButton(page, 'Choose another file'), file);
   await page.getByText('Checking the photos').waitFor();
   await captureScreen(page, 'project-files/import-checking');
 
-  await resumeTask(page);
+  await resumeValidation();
   await getButton(page, 'Confirm').waitFor();
   await captureScreen(page, 'project-files/import-summary');
 
@@ -69,19 +64,36 @@ test('export and import', async ({ page }) => {
 
   await clickButton(page, 'OK');
   await updatePreviewSettings(page, { isStorageFull: false });
-  await suspendNextTask(page);
+  await suspendTask(page, 'digest', 6);
   await clickButton(page, 'Confirm');
+  await getVisibleText(page, '38%').waitFor();
   await captureScreen(page, 'project-files/import-progress');
 });
 
-test('export of a damaged photo', async ({ page }) => {
+test('export problems', async ({ page }) => {
   await openAppWithSamples(page);
-  await clickButton(page, 'Portable radio');
+  await openSampleState(page, 1);
+  await padNextPhoto(page);
+  await clickButton(page, 'Rotate');
+  await page.getByLabel(/back$/i).last().click();
+  await page.getByText(/· \d\d(\.\d)? MB used/).waitFor();
   await clickButton(page, 'Export');
+  await clickButton(page, 'Share file');
+  await getButton(page, 'Use smaller photos').waitFor();
+  await captureScreen(page, 'project-files/export-smaller-photos');
+
+  await updatePreviewSettings(page, { isStorageFull: true });
+  await clickButton(page, 'Use smaller photos');
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'project-files/export-storage-full');
+
+  await clickButton(page, 'OK');
+  await updatePreviewSettings(page, { isStorageFull: false });
   await page.evaluate(() => {
     crypto.subtle.digest = async () => new ArrayBuffer(32);
   });
   await clickButton(page, 'Share file');
+  await clickButton(page, 'Use smaller photos');
   await page.getByText('A photo is damaged').waitFor();
   await captureScreen(page, 'project-files/export-damaged-photo');
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '@tests/e2e/support/user-actions';
+
 /** Pixels from the centre of the editor's canvas, which is also the centre of the photo. */
 type CanvasOffset = [x: number, y: number];
 
@@ -46,11 +48,11 @@ export async function pinchOpenOnCanvas(page: Page) {
 
 /** Opens the state editor of a state of the sample teardown, from the projects list. */
 export async function openSampleState(page: Page, stateNumber: number) {
-  await page.getByRole('button', { name: 'Portable radio', exact: true }).click();
-  await page.getByRole('button', { name: new RegExp(`^${stateNumber}\\. `) }).click();
+  await clickButton(page, 'Portable radio');
+  await clickButton(page, new RegExp(`^${stateNumber}\\. `));
 }
 
 export async function openMarkupEditor(page: Page) {
-  await page.getByRole('button', { name: 'Markup', exact: true }).click();
+  await clickButton(page, 'Markup');
   await page.getByTestId('markup-editor-canvas').waitFor();
 }
