@@ -1,3 +1,4 @@
+import { isQuarterTurn } from '@/lib/rotation';
 import type {
   DecodedImage,
   EncodedImage,
@@ -11,15 +12,16 @@ import { getFile } from './origin-storage';
 
 async function encodeBitmap(
   bitmap: ImageBitmap,
-  { format, quality, size = bitmap, rotationDegrees }: ImageEncodingOptions
+  { format, quality, size = bitmap, rotationDegrees = 0 }: ImageEncodingOptions
 ): Promise<EncodedImage> {
-  const isQuarterTurn = rotationDegrees === 90 || rotationDegrees === 270;
-  const [width, height] = isQuarterTurn ? [size.height, size.width] : [size.width, size.height];
+  const [width, height] = isQuarterTurn(rotationDegrees)
+    ? [size.height, size.width]
+    : [size.width, size.height];
 
   const context = createCanvasContext({ width, height });
   context.imageSmoothingQuality = 'medium';
   context.translate(width / 2, height / 2);
-  context.rotate(((rotationDegrees ?? 0) * Math.PI) / 180);
+  context.rotate((rotationDegrees * Math.PI) / 180);
   context.drawImage(bitmap, -size.width / 2, -size.height / 2, size.width, size.height);
 
   const uri = `${CACHE_DIRECTORY_URI}ImageManipulator/${crypto.randomUUID()}.${format}`;

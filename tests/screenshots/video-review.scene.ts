@@ -101,6 +101,10 @@ test('hand-held portrait video', async ({ browser, page }) => {
   await getButton(page, 'Enlarge video').click();
   await captureScreen(page, 'video/review-enlarged');
 
+  await getButton(page, 'Show marker list').click();
+  await getButton(page, 'Rotate video').click();
+  await captureAfterDecoding(page, 'review-rotated');
+
   await getButton(page, 'Review options').click();
   await captureScreen(page, 'video/review-menu');
   await page.getByRole('menuitem', { name: 'Discard review' }).click();

@@ -199,6 +199,7 @@ CREATE TABLE `video_sources` (
 	`duration_ms` integer NOT NULL,
 	`has_audio` integer NOT NULL,
 	`origin` text NOT NULL,
+	`rotation_degrees` integer DEFAULT 0 NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "video_sources_origin" CHECK("video_sources"."origin" in ('recorded', 'imported'))

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // Schema digest: 02a6865493f2
+  // Schema digest: 1cfefff59df9

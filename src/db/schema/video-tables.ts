@@ -13,6 +13,7 @@ import {
 
 import { isOneOf, TIMESTAMP_MODE } from '@/db/schema/columns';
 import { projects } from '@/db/schema/project-tables';
+import type { RotationDegrees } from '@/lib/rotation';
 
 const VIDEO_ORIGINS = ['recorded', 'imported'] as const;
 const SEGMENT_STATUSES = ['pending', 'playable', 'unplayable'] as const;
@@ -29,6 +30,8 @@ export const videoSources = sqliteTable(
     durationMs: integer('duration_ms').notNull(),
     hasAudio: integer('has_audio', { mode: 'boolean' }).notNull(),
     origin: text('origin', { enum: VIDEO_ORIGINS }).notNull(),
+    /** The user's correction, applied to every displayed or extracted frame. */
+    rotationDegrees: integer('rotation_degrees').$type<RotationDegrees>().notNull().default(0),
     createdAt: integer('created_at', TIMESTAMP_MODE).notNull()
   },
   table => [

@@ -38,6 +38,7 @@ export async function extractDraft(
     throw new Error(`No draft has draftId ${draftId}`);
   }
   const { sharpen } = draft;
+  const { rotationDegrees } = source;
   const markers = getMarkers(store.database, draftId);
   const photoPaths = markers.map(() => createPhotoPaths(crypto));
 
@@ -50,7 +51,7 @@ export async function extractDraft(
     if (frame === undefined) {
       throw new UnreadableFrameError(marker.timeMs);
     }
-    const file = await writePhotoFiles(services, frame, photoPaths[index]);
+    const file = await writePhotoFiles(services, frame, photoPaths[index], rotationDegrees);
     return { stateId: crypto.createUuid(), photoId: crypto.createUuid(), file, timeMs };
   }
 

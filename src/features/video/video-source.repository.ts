@@ -109,6 +109,15 @@ export function insertVideoSource(
     .run();
 }
 
+/** Adds a clockwise quarter turn. The states that were already extracted keep their photos. */
+export function rotateVideoSource(transaction: Transaction, videoSourceId: string): void {
+  transaction
+    .update(videoSources)
+    .set({ rotationDegrees: sql`(${videoSources.rotationDegrees} + 90) % 360` })
+    .where(eq(videoSources.id, videoSourceId))
+    .run();
+}
+
 /**
  * Deletes the source with its files, drafts and markers, and keeps the states that came from it.
  * Run it through `commitDeletion`.

@@ -1,4 +1,5 @@
 import type { Size } from '@/lib/image-size';
+import type { RotationDegrees } from '@/lib/rotation';
 
 export interface ImageEncodingOptions {
   format: 'jpeg' | 'png';
@@ -6,8 +7,7 @@ export interface ImageEncodingOptions {
   quality?: number;
   /** Applied before `rotationDegrees`. */
   size?: Size;
-  /** Clockwise. */
-  rotationDegrees?: 90 | 180 | 270;
+  rotationDegrees?: RotationDegrees;
 }
 
 export interface EncodedImage extends Size {

@@ -3,7 +3,7 @@ import { getStatePhotos } from '@/features/states/state.repository';
 import { extractDraft } from '@/features/video-review/extraction.service';
 import { findDraft } from '@/features/video/draft.repository';
 import { setUsesExactFrame } from '@/features/video/marker.repository';
-import { getExtractedStates } from '@/features/video/video-source.repository';
+import { getExtractedStates, rotateVideoSource } from '@/features/video/video-source.repository';
 import { AbortError, type TaskOptions } from '@/lib/long-task';
 import { StorageFullError } from '@/lib/storage-full-error';
 import { createVideoFixture } from '@tests/features/video/video-fixture';
@@ -42,6 +42,22 @@ it('saves the sharpest frame near each marker at full size', async () => {
   expect(states.map(state => state.timeMs)).toEqual([1066, 4901]);
   expect(getStatePhotos(fixture.store.database, states[0].id).primary?.width).toBe(400);
   expectConsistentStorage(fixture.services);
+});
+
+it.each([
+  { turnCount: 1, expectedSize: { width: 54, height: 96 } },
+  { turnCount: 4, expectedSize: { width: 96, height: 54 } },
+  { turnCount: 7, expectedSize: { width: 54, height: 96 } }
+])('rotates the photo by $turnCount quarter turns', async ({ turnCount, expectedSize }) => {
+  const fixture = createVideoFixture({ markerTimesMs: [1000], sharpen: false });
+  const { store, videoSourceId } = fixture;
+  for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) {
+    store.runTransaction(transaction => rotateVideoSource(transaction, videoSourceId));
+  }
+
+  const [state] = await extractStates(fixture);
+
+  expect(getStatePhotos(store.database, state.id).primary).toMatchObject(expectedSize);
 });
 
 it('decodes only the marker frames, from the first to the last, with sharpening off', async () => {

@@ -114,3 +114,29 @@ it('leaves no player, native frame or cache file when it closes during work', as
   expect(services.images.unreleasedCount).toBe(0);
   expect(services.storage.listCachePaths()).toEqual([]);
 });
+
+describe('Rotate video', () => {
+  function listRotations() {
+    return screen
+      .getAllByTestId('rotated-view', { includeHiddenElements: true })
+      .map(view => view.props.style.transform[0].rotate);
+  }
+
+  it('turns the player, the filmstrip and the marker frames', async () => {
+    await renderReview({ markerTimesMs: [1000] });
+
+    await pressButton('Rotate video');
+
+    expect(new Set(listRotations())).toEqual(new Set(['90deg']));
+  });
+
+  it('applies to Watch video after a relaunch', async () => {
+    const { app, videoSourceId } = await renderReview();
+    await pressButton('Rotate video');
+
+    const relaunchedApp = await app.relaunch();
+    await relaunchedApp.openScreen('VideoPlayback', { videoSourceId, timeMs: 0 });
+
+    expect(new Set(listRotations())).toEqual(new Set(['90deg']));
+  });
+});

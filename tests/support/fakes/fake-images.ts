@@ -1,6 +1,7 @@
 import type { Image } from 'canvaskit-wasm';
 import { randomUUID } from 'node:crypto';
 
+import { isQuarterTurn } from '@/lib/rotation';
 import type { DecodedImage, ImageEncodingOptions } from '@/platform/services/images';
 import {
   canvasKit,
@@ -11,14 +12,15 @@ import {
 
 import type { FakeStorage } from './fake-storage';
 
-function transformImage(image: Image, { size, rotationDegrees }: ImageEncodingOptions) {
+function transformImage(image: Image, { size, rotationDegrees = 0 }: ImageEncodingOptions) {
   const { width, height } = size ?? { width: image.width(), height: image.height() };
-  const isTransposed = rotationDegrees === 90 || rotationDegrees === 270;
-  const outputSize = isTransposed ? { width: height, height: width } : { width, height };
+  const outputSize = isQuarterTurn(rotationDegrees)
+    ? { width: height, height: width }
+    : { width, height };
 
   return drawImage(outputSize, canvas => {
     canvas.translate(outputSize.width / 2, outputSize.height / 2);
-    canvas.rotate(rotationDegrees ?? 0, 0, 0);
+    canvas.rotate(rotationDegrees, 0, 0);
     canvas.translate(-width / 2, -height / 2);
     canvas.scale(width / image.width(), height / image.height());
     canvas.drawImageOptions(image, 0, 0, canvasKit.FilterMode.Linear, canvasKit.MipmapMode.None);

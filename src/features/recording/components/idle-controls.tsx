@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Text } from '@/components/ui/text';
@@ -10,11 +10,7 @@ import { ControlsLayout } from '@/features/recording/components/controls-layout'
 import { getRecordableMinutes } from '@/features/recording/recording-space';
 import { formatCount } from '@/lib/text';
 
-// Android's camera records in the interface's orientation, which is locked to portrait.
-const SETUP_HINT =
-  Platform.OS === 'android'
-    ? 'Prop your phone upright, then press Record'
-    : 'Prop up your phone, then press Record';
+const SETUP_HINT = 'Prop your phone upright or on its side';
 const NO_SPACE_WARNING = {
   title: 'Not enough storage to record',
   hint: 'Free up some space on this phone first'

@@ -6,25 +6,41 @@ import { Icon } from '@/components/ui/icon';
 import { useAppServices } from '@/db/app-services';
 import type { VideoSegment } from '@/db/schema/video-tables';
 import { createPosterLoader } from '@/features/recording/poster.service';
+import type { VideoListItem } from '@/features/recording/video-list.repository';
 import { FrameImage } from '@/features/video/components/frame-image';
+import type { RotationDegrees } from '@/lib/rotation';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
-function PosterFrame({ segment }: { segment: VideoSegment }): ReactElement {
+interface PosterFrameProps {
+  segment: VideoSegment;
+  rotationDegrees: RotationDegrees;
+}
+
+function PosterFrame({ segment, rotationDegrees }: PosterFrameProps): ReactElement {
   const services = useAppServices();
   const [loadImage] = useState(() => createPosterLoader(services, segment));
   const middleMs = Math.floor(segment.durationMs / 2);
 
-  return <FrameImage loadImage={loadImage} timeMs={middleMs} contentFit="cover" />;
+  return (
+    <FrameImage
+      loadImage={loadImage}
+      timeMs={middleMs}
+      rotationDegrees={rotationDegrees}
+      contentFit="cover"
+    />
+  );
 }
 
 interface VideoPosterProps {
-  segment: VideoSegment | undefined;
+  video: VideoListItem;
   /** Must set the size. */
   className: string;
 }
 
-/** Shows an icon until a frame of `segment` is decoded, and when none can be. */
-export function VideoPoster({ segment, className }: VideoPosterProps): ReactElement {
+/** Shows an icon until a frame of `video` is decoded, and when none can be. */
+export function VideoPoster({ video, className }: VideoPosterProps): ReactElement {
+  const { posterSegment: segment, rotationDegrees } = video;
+
   return (
     <View
       className={mergeClassNames(
@@ -33,7 +49,9 @@ export function VideoPoster({ segment, className }: VideoPosterProps): ReactElem
       )}
     >
       <Icon icon={Film} tone="muted" />
-      {segment && <PosterFrame key={segment.id} segment={segment} />}
+      {segment && (
+        <PosterFrame key={segment.id} segment={segment} rotationDegrees={rotationDegrees} />
+      )}
     </View>
   );
 }

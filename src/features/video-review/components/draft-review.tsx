@@ -36,7 +36,7 @@ interface DraftReviewProps {
 }
 
 export function DraftReview({ session, draft }: DraftReviewProps): ReactElement {
-  const { player, frameSource, timeline } = session;
+  const { player, frameSource } = session;
   const [isVideoEnlarged, setIsVideoEnlarged] = useState(false);
   const markers = useQuery(getMarkers, draft.id);
   const extractedStates = useQuery(getExtractedStates, draft.videoSourceId);
@@ -48,9 +48,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
     frameSource,
     extraction.isRunning ? [] : markers.filter(marker => needsScore(marker, draft.sharpen))
   );
-  const { playerHeightPx, canEnlargeVideo, isCompact } = useReviewLayout(
-    timeline.segments[0].aspectRatio
-  );
+  const { playerHeightPx, canEnlargeVideo, isCompact } = useReviewLayout(session);
   const items = listReviewItems(markers, suggestions.timesMs);
 
   function selectTick(tick: TimelineTick): void {
@@ -96,7 +94,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
             icon={isVideoEnlarged ? Minimize2 : Maximize2}
             label={isVideoEnlarged ? 'Show marker list' : 'Enlarge video'}
             variant="filled"
-            className="absolute right-4 bottom-3"
+            className="absolute right-4 bottom-2"
             onPress={() => setIsVideoEnlarged(!isVideoEnlarged)}
           />
         )}

@@ -15,7 +15,12 @@ export function FrameThumbnail({ session, timeMs }: FrameThumbnailProps): ReactE
   return (
     <View className="bg-muted h-10 w-14 items-center justify-center overflow-hidden rounded-sm">
       <Icon icon={Film} tone="muted" size={16} />
-      <FrameImage loadImage={session.loadThumbnail} timeMs={timeMs} contentFit="cover" />
+      <FrameImage
+        loadImage={session.loadThumbnail}
+        timeMs={timeMs}
+        rotationDegrees={session.source.rotationDegrees}
+        contentFit="cover"
+      />
     </View>
   );
 }

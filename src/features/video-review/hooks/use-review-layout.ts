@@ -1,5 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
+import type { VideoSession } from '@/features/video/hooks/use-video-session';
+import { isQuarterTurn } from '@/lib/rotation';
+
 /** Without the list, the header and the controls occupy about this much at the default text size. */
 const CONTROLS_HEIGHT_PX = 370;
 const MIN_LIST_HEIGHT_PX = 96;
@@ -16,8 +19,10 @@ interface ReviewLayout {
   isCompact: boolean;
 }
 
-export function useReviewLayout(videoAspectRatio: number): ReviewLayout {
+export function useReviewLayout({ source, timeline }: VideoSession): ReviewLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const [{ aspectRatio }] = timeline.segments;
+  const videoAspectRatio = isQuarterTurn(source.rotationDegrees) ? 1 / aspectRatio : aspectRatio;
   const availableHeightPx = height - CONTROLS_HEIGHT_PX;
   const playerHeightPx = Math.max(
     MIN_PLAYER_HEIGHT_PX,

@@ -20,7 +20,7 @@ interface FilmstripProps {
 
 /** Decodes only the tiles within `viewport`, whatever the duration. */
 export function Filmstrip({ session, viewport, widthPx }: FilmstripProps): ReactElement {
-  const { timeline, loadThumbnail } = session;
+  const { source, timeline, loadThumbnail } = session;
   const tileCount = Math.ceil(widthPx / TARGET_TILE_WIDTH_PX);
 
   return (
@@ -37,6 +37,7 @@ export function Filmstrip({ session, viewport, widthPx }: FilmstripProps): React
           <FrameImage
             loadImage={loadThumbnail}
             timeMs={getFrameDecodeMs(timeline, startMs + spanMs / 2)}
+            rotationDegrees={source.rotationDegrees}
             contentFit="cover"
           />
         </View>

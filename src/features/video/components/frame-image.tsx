@@ -2,11 +2,14 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RotatedView } from '@/components/ui/rotated-view';
 import type { FrameImageLoader } from '@/features/video/frame-image.service';
+import type { RotationDegrees } from '@/lib/rotation';
 
 interface FrameImageProps {
   loadImage: FrameImageLoader;
   timeMs: number;
+  rotationDegrees: RotationDegrees;
   contentFit: 'contain' | 'cover';
 }
 
@@ -14,6 +17,7 @@ interface FrameImageProps {
 export function FrameImage({
   loadImage,
   timeMs,
+  rotationDegrees,
   contentFit
 }: FrameImageProps): ReactElement | null {
   const [image, setImage] = useState<{ timeMs: number; uri: string }>();
@@ -35,12 +39,14 @@ export function FrameImage({
   }
 
   return (
-    <Image
-      aria-hidden
-      source={{ uri: image.uri }}
-      contentFit={contentFit}
-      cachePolicy="none"
-      style={StyleSheet.absoluteFill}
-    />
+    <RotatedView rotationDegrees={rotationDegrees}>
+      <Image
+        aria-hidden
+        source={{ uri: image.uri }}
+        contentFit={contentFit}
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    </RotatedView>
   );
 }

@@ -7,22 +7,24 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ErrorView } from '@/components/ui/status-view';
+import type { VideoSource } from '@/db/schema/video-tables';
 import { useQuery } from '@/db/use-query';
 import { useVideoDeletion } from '@/features/video/hooks/use-video-deletion';
 import { useVideoSession, type VideoSession } from '@/features/video/hooks/use-video-session';
 import type { Timeline } from '@/features/video/timeline';
-import { getTimeline } from '@/features/video/video-source.repository';
+import { findVideoSource, getTimeline } from '@/features/video/video-source.repository';
 
 type SessionRenderer = (session: VideoSession) => ReactElement;
 
 interface OpenSessionProps {
+  source: VideoSource;
   timeline: Timeline;
   fallback: ReactElement;
   children: SessionRenderer;
 }
 
-function OpenSession({ timeline, fallback, children }: OpenSessionProps): ReactElement {
-  const session = useVideoSession(timeline);
+function OpenSession({ source, timeline, fallback, children }: OpenSessionProps): ReactElement {
+  const session = useVideoSession(source, timeline);
   const isSegmentUnreadable = useStore(session.player.store, state => state.isSegmentUnreadable);
 
   // With several segments, the others stay usable.
@@ -42,6 +44,7 @@ export function VideoSessionBoundary({
   title,
   children
 }: VideoSessionBoundaryProps): ReactElement {
+  const source = useQuery(findVideoSource, videoSourceId);
   const timeline = useQuery(getTimeline, videoSourceId);
   const deletion = useVideoDeletion();
   const [retryCount, setRetryCount] = useState(0);
@@ -73,7 +76,7 @@ export function VideoSessionBoundary({
     </Screen>
   );
 
-  if (timeline.segments.length === 0) {
+  if (source === undefined || timeline.segments.length === 0) {
     return placeholder;
   }
 
@@ -81,6 +84,7 @@ export function VideoSessionBoundary({
     // Recovery can add a segment while the screen is open, which needs a new session.
     <OpenSession
       key={`${timeline.durationMs}-${retryCount}`}
+      source={source}
       timeline={timeline}
       fallback={placeholder}
     >

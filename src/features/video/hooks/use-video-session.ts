@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppServices, type AppServices } from '@/db/app-services';
+import type { VideoSource } from '@/db/schema/video-tables';
 import {
   createFrameImageLoader,
   type FrameImageLoader
@@ -14,7 +15,7 @@ const THUMBNAIL_SETTINGS = { maxEdgePx: 192, cacheCapacity: 128 };
 const STILL_SETTINGS = { maxEdgePx: 1280, cacheCapacity: 4 };
 
 /** The native video resources of one screen. */
-export interface VideoSession {
+interface VideoResources {
   timeline: Timeline;
   player: TimelinePlayer;
   frameSource: FrameSource;
@@ -22,7 +23,11 @@ export interface VideoSession {
   loadStill: FrameImageLoader;
 }
 
-function createVideoSession(services: AppServices, timeline: Timeline): VideoSession {
+export interface VideoSession extends VideoResources {
+  source: VideoSource;
+}
+
+function createVideoResources(services: AppServices, timeline: Timeline): VideoResources {
   const frameSource = new FrameSource(services, timeline);
   return {
     timeline,
@@ -34,12 +39,12 @@ function createVideoSession(services: AppServices, timeline: Timeline): VideoSes
 }
 
 /** Opens the first `timeline` that it receives, and releases every player on unmount. */
-export function useVideoSession(timeline: Timeline): VideoSession {
+export function useVideoSession(source: VideoSource, timeline: Timeline): VideoSession {
   const services = useAppServices();
-  const [session] = useState(() => createVideoSession(services, timeline));
+  const [resources] = useState(() => createVideoResources(services, timeline));
 
   useEffect(() => {
-    const { player, frameSource } = session;
+    const { player, frameSource } = resources;
     player.open();
     // The system pauses a player in the background and reports no event.
     const subscription = AppState.addEventListener('change', () => player.pause());
@@ -48,7 +53,7 @@ export function useVideoSession(timeline: Timeline): VideoSession {
       player.release();
       void frameSource.release();
     };
-  }, [session]);
+  }, [resources]);
 
-  return session;
+  return { ...resources, source };
 }

@@ -34,7 +34,7 @@ function Playback({ session, videoSourceId, startTimeMs }: PlaybackProps): React
       isFullWidth
       footer={
         <Button
-          label="Replay from this state"
+          label={startTimeMs === 0 ? 'Replay from the start' : 'Replay from this state'}
           icon={RotateCcw}
           onPress={() => player.seekTo(startTimeMs, 'playing')}
         />
