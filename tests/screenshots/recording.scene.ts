@@ -120,3 +120,30 @@ test('recording and import failures', async ({ page }) => {
   await getButton(page, 'OK').waitFor();
   await captureScreen(page, 'recording/not-a-video');
 });
+
+test('partly unplayable and unsaved recordings', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, PROJECT_TITLE);
+  await getButton(page, 'Record session').click();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Pause').click({ trial: true });
+  await simulateAppSwitch(page);
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Pause').click();
+  await reloadApp(page);
+  await getButton(page, PROJECT_TITLE).click();
+  await page.getByText('Part of a recording won’t play').waitFor();
+  await captureScreen(page, 'recording/partly-unplayable');
+
+  await page.evaluate(() => {
+    FileSystemFileHandle.prototype.move = () => Promise.reject(new Error('Injected move failure'));
+  });
+  await getButton(page, 'Record session').click();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'recording/unsaved-dialog');
+  await getButton(page, 'OK').click();
+  await captureScreen(page, 'recording/unsaved');
+});

@@ -40,25 +40,26 @@ async function listCameraVideos({ camera, files }: AppServices): Promise<FileInf
   return cameraFiles.filter(file => VIDEO_FILE_NAME.test(file.uri));
 }
 
-async function findCameraVideo(
+async function hasStoredFile({ files }: AppServices, { path }: VideoSegment): Promise<boolean> {
+  return (await files.getFileInfo(resolveDocumentUri(files, path))) !== null;
+}
+
+/** Returns the video of a pending `segment` if it is still in the camera's directory. */
+export async function findCameraVideo(
   services: AppServices,
-  { cachePath }: VideoSegment
+  segment: VideoSegment
 ): Promise<FileInfo | undefined> {
   const videos = await listCameraVideos(services);
-  return cachePath === null
-    ? maxBy(videos, video => video.modifiedAtMs)
-    : videos.find(video => getCachePath(services, video.uri) === cachePath);
+  // With a `cachePath`, a stored file may be the partial output of an interrupted move.
+  if (segment.cachePath !== null) {
+    return videos.find(video => getCachePath(services, video.uri) === segment.cachePath);
+  }
+  const isStored = await hasStoredFile(services, segment);
+  return isStored ? undefined : maxBy(videos, video => video.modifiedAtMs);
 }
 
 async function storeSegmentFile(services: AppServices, segment: VideoSegment): Promise<void> {
   const { files, store } = services;
-  const storedUri = resolveDocumentUri(files, segment.path);
-  const isStored = (await files.getFileInfo(storedUri)) !== null;
-  // With a `cachePath`, the stored file may be the partial output of an interrupted move.
-  if (isStored && segment.cachePath === null) {
-    return;
-  }
-
   const video = await findCameraVideo(services, segment);
   if (video !== undefined) {
     const file = { cachePath: getCachePath(services, video.uri), bytes: video.sizeBytes };
@@ -66,9 +67,9 @@ async function storeSegmentFile(services: AppServices, segment: VideoSegment): P
       store.runTransaction(transaction => updateSegmentFile(transaction, segment.id, file));
     } finally {
       // The commit fails on full storage, which is also when the system empties the cache.
-      await files.moveFile(video.uri, storedUri);
+      await files.moveFile(video.uri, resolveDocumentUri(files, segment.path));
     }
-  } else if (!isStored) {
+  } else if (!(await hasStoredFile(services, segment))) {
     store.runTransaction(transaction => markSegmentUnplayable(transaction, segment.id, 0));
   }
 }

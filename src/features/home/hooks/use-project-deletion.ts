@@ -5,6 +5,7 @@ import { useAppServices } from '@/db/app-services';
 import { commitDeletion } from '@/db/file-transactions';
 import type { Project } from '@/db/schema/project-tables';
 import { deleteProject } from '@/features/projects/project.repository';
+import { runWithCameraVideoCleanup } from '@/features/recording/recording-deletion.service';
 import type { TaskProgress } from '@/lib/long-task';
 
 function showDeletionProgress(progress: TaskProgress): void {
@@ -30,9 +31,11 @@ export function useProjectDeletion(): (project: Pick<Project, 'id' | 'title'>) =
       return;
     }
     try {
-      await commitDeletion(services, transaction => deleteProject(transaction, id), {
-        onProgress: showDeletionProgress
-      });
+      await runWithCameraVideoCleanup(services, () =>
+        commitDeletion(services, transaction => deleteProject(transaction, id), {
+          onProgress: showDeletionProgress
+        })
+      );
       showSnackbar('Project deleted');
     } catch (error) {
       reportError(error);

@@ -3,6 +3,8 @@ import { showConfirmDialog } from '@/components/ui/dialog';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { commitDeletion } from '@/db/file-transactions';
+import { PROBLEM_MESSAGES } from '@/features/recording/problem-messages';
+import { runWithCameraVideoCleanup } from '@/features/recording/recording-deletion.service';
 import { deleteSegmentsWhere } from '@/features/recording/recording.repository';
 import { recoverVideo } from '@/features/recording/recovery.service';
 import type { VideoListItem } from '@/features/recording/video-list.repository';
@@ -20,8 +22,12 @@ export function useProblemActions(video: VideoListItem): ProblemActions {
 
   const retry = useAsyncAction(async () => {
     const problem = await recoverVideo(services, video.projectId, video.id);
-    showSnackbar(problem === null ? 'Recording saved' : 'It still won’t play');
+    showSnackbar(problem === null ? 'Recording saved' : PROBLEM_MESSAGES[problem].title);
   });
+
+  const unsavedDeletion = useAsyncAction(() =>
+    runWithCameraVideoCleanup(services, () => videoDeletion.run(video.id))
+  );
 
   const unplayableDeletion = useAsyncAction(async () => {
     const noun = video.problem === 'partlyUnplayable' ? 'part' : 'recording';
@@ -41,6 +47,6 @@ export function useProblemActions(video: VideoListItem): ProblemActions {
   return {
     retry,
     deleteRecording: () =>
-      void (video.problem === 'unsaved' ? videoDeletion.run(video.id) : unplayableDeletion.run())
+      void (video.problem === 'unsaved' ? unsavedDeletion.run() : unplayableDeletion.run())
   };
 }
