@@ -20,7 +20,6 @@ it('check 5: an imported 60-second video with 4 markers and sharpen on extracts 
   const app = await renderApp(services);
   await app.openScreen('Project', { projectId: project.id });
   await pressButton('Import video');
-  await pressButton('Choose video');
   await screen.findByRole('switch', { name: 'Sharpen frames', checked: true });
   for (const timeMs of markerTimesMs) {
     await dragTimelineTo(timeMs / 60_000);

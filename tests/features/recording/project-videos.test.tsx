@@ -24,12 +24,11 @@ describe('Import video', () => {
     await pressButton('Close');
 
     await pressButton('Import video');
-    await pressButton('Choose video');
 
     expect(app.getRoute().name).toBe('VideoReview');
   });
 
-  it('says on iOS how to get a video from Photos into Files', async () => {
+  it('says on iOS how to get a video from Photos into Files when none is picked', async () => {
     await openProject();
 
     await pressButton('Import video');
@@ -43,7 +42,6 @@ describe('Import video', () => {
     );
 
     await pressButton('Import video');
-    await pressButton('Choose video');
 
     expect(screen.getByText(/“notes.mp4” is damaged, or is not a video/)).toBeOnTheScreen();
   });
@@ -102,6 +100,19 @@ describe('draft cards', () => {
     await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: DRAFT_CARD })).toBeOnTheScreen();
+  });
+
+  it("deletes the camera's file with an unsaved recording", async () => {
+    const { services } = await openRecordSession();
+    await recordFor(2000);
+    failCalls(services, 'moveFile', Infinity);
+    await pressButton('Stop');
+    await pressButton('OK');
+
+    await pressButton('Delete: Recording not saved yet');
+    await pressButton('Delete video');
+
+    expect(services.storage.listCachePaths()).toEqual([]);
   });
 
   it('shows three drafts and links to the rest', async () => {

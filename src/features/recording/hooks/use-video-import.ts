@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
-import { showConfirmDialog, showMessageDialog } from '@/components/ui/dialog';
+import { showMessageDialog } from '@/components/ui/dialog';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { importVideo, UnplayableVideoError } from '@/features/recording/video-import.service';
@@ -13,10 +13,9 @@ import type { ExternalFile } from '@/platform/services/file-exchange';
 
 // The iOS file picker cannot show the Photos library.
 const PHOTOS_HINT = {
-  title: 'Import a video from Files',
+  title: 'Is your video in Photos?',
   message:
-    'If your video is in Photos, open it there, tap Share, then Save to Files. You can then choose it here.',
-  confirmLabel: 'Choose video'
+    'Putback imports from Files. Open the video in Photos, tap Share, then Save to Files. You can then import it here.'
 };
 
 export interface VideoImport {
@@ -69,12 +68,11 @@ export function useVideoImport(projectId: string): VideoImport {
   }
 
   const picker = useAsyncAction(async () => {
-    if (Platform.OS === 'ios' && !(await showConfirmDialog(PHOTOS_HINT))) {
-      return;
-    }
     const [pickedFile] = await services.filePicker.pickFiles({ mimeType: 'video/*' });
     if (pickedFile !== undefined) {
       await importFile(pickedFile);
+    } else if (Platform.OS === 'ios') {
+      await showMessageDialog(PHOTOS_HINT);
     }
   });
 
