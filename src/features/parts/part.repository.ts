@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { parts, type PartRow } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
@@ -15,6 +15,11 @@ export interface PartDetails {
 type PartValues = PartDetails & Pick<PartRow, 'id' | 'stateId'>;
 
 const MAX_SUGGESTION_COUNT = 3;
+
+/** The first line of a part's `searchText`, whose length can differ from that of the name. */
+export const partNameSearchText = sql<string>`substr(
+  ${parts.searchText}, 1, instr(${parts.searchText} || char(10), char(10)) - 1
+)`;
 
 function createDetailColumns(
   details: PartDetails
@@ -90,20 +95,13 @@ export function getPartNameSuggestions(
   if (name === '') {
     return [];
   }
-  // `searchText` starts with the name, so a later match is in the note.
-  const matchIndex = sql`instr(${parts.searchText}, ${createSearchText(name)})`;
+  const matchIndex = sql`instr(${partNameSearchText}, ${createSearchText(name)})`;
   return database
     .select({ name: parts.name })
     .from(parts)
-    .where(
-      and(
-        sql`${matchIndex} between 1 and length(${parts.name})`,
-        ne(parts.name, name),
-        ne(parts.id, excludedPartId)
-      )
-    )
+    .where(and(gt(matchIndex, 0), ne(parts.name, name), ne(parts.id, excludedPartId)))
     .groupBy(parts.name)
-    .orderBy(sql`${matchIndex} > 1`, desc(count()), asc(parts.name))
+    .orderBy(gt(matchIndex, 1), desc(count()), asc(parts.name))
     .limit(MAX_SUGGESTION_COUNT)
     .all()
     .map(part => part.name);

@@ -1,17 +1,21 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAutosave } from '@/components/hooks/use-autosave';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTE_LENGTH, MAX_PART_NAME_LENGTH, MAX_PART_QUANTITY } from '@/db/schema/limits';
 import type { PartRow } from '@/db/schema/state-tables';
 import { PartNameSuggestions } from '@/features/parts/components/part-name-suggestions';
 import { deletePart } from '@/features/parts/part-deletion.repository';
 import { upsertPart } from '@/features/parts/part.repository';
+
+/** The quantity is beside the name, clear of the keyboard, until large text makes it wrap. */
+const MIN_NAME_WIDTH_PX = 140;
 
 /** A new part has an empty name, and no row until the user types. */
 export type EditablePart = Pick<PartRow, 'id' | 'stateId' | 'name' | 'quantity' | 'note'>;
@@ -31,6 +35,7 @@ interface PartEditorProps {
 }
 
 export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [initialName] = useState(part.name);
   const [draft, setDraft] = useState(part);
   const { scheduleSave, flushSave } = useAutosave<EditablePart>((transaction, value) => {
@@ -64,16 +69,31 @@ export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProp
 
   return (
     <View className="gap-3 p-3.5">
-      <TextField
-        label="Part name"
-        placeholder="M2 screw"
-        value={draft.name}
-        error={draft.name.trim() === '' && !isEmpty ? 'Enter a name' : undefined}
-        maxLength={MAX_PART_NAME_LENGTH}
-        autoFocus={initialName === ''}
-        onChangeText={name => changeDraft({ name })}
-        {...returnKeyProps}
-      />
+      <View className="flex-row flex-wrap items-start gap-2">
+        <View className="max-w-full grow" style={{ width: MIN_NAME_WIDTH_PX * fontScale }}>
+          <TextField
+            label="Part name"
+            placeholder="e.g. M2 screw"
+            value={draft.name}
+            error={draft.name.trim() === '' && !isEmpty ? 'Enter a name' : undefined}
+            maxLength={MAX_PART_NAME_LENGTH}
+            autoFocus={initialName === ''}
+            onChangeText={name => changeDraft({ name })}
+            {...returnKeyProps}
+          />
+        </View>
+        <View className="gap-1.5">
+          <Text variant="label">Quantity</Text>
+          <Stepper
+            label="Quantity"
+            value={draft.quantity}
+            min={1}
+            max={MAX_PART_QUANTITY}
+            className="py-px"
+            onChange={quantity => changeDraft({ quantity })}
+          />
+        </View>
+      </View>
       {draft.name !== initialName && (
         <PartNameSuggestions
           partId={part.id}
@@ -89,29 +109,21 @@ export function PartEditor({ part, onAddNext, onDelete, onDone }: PartEditorProp
         onChangeText={note => changeDraft({ note })}
         {...returnKeyProps}
       />
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Stepper
-          label="Quantity"
-          value={draft.quantity}
-          min={1}
-          max={MAX_PART_QUANTITY}
-          onChange={quantity => changeDraft({ quantity })}
+      <View className="flex-row items-center justify-end gap-2">
+        <IconButton
+          icon={Trash2}
+          label="Delete part"
+          tone="muted"
+          onPress={() => saveAndClose(onDelete)}
         />
-        <View className="grow flex-row items-center justify-end gap-1">
-          <IconButton
-            icon={Trash2}
-            label="Delete part"
-            tone="muted"
-            onPress={() => saveAndClose(onDelete)}
-          />
-          <Button
-            label="Done"
-            aria-label="Done with part"
-            variant="tonal"
-            size="small"
-            onPress={() => saveAndClose(onDone)}
-          />
-        </View>
+        <Button
+          label="Done"
+          aria-label="Done with part"
+          variant="tonal"
+          size="small"
+          className="px-6"
+          onPress={() => saveAndClose(onDone)}
+        />
       </View>
     </View>
   );
