@@ -78,8 +78,8 @@ describe('container label', () => {
     const { services } = await openStateEditor([{ containerLabel: 'Bag A' }]);
     await pressButton('Edit label Bag A');
 
-    typeText('Container label', 'Egg box 3');
-    fireEvent(screen.getByLabelText('Container label'), 'blur');
+    typeText('Bag label', 'Egg box 3');
+    fireEvent(screen.getByLabelText('Bag label'), 'blur');
 
     expect(getStoredStates(services)[0].containerLabel).toBe('Egg box 3');
   });

@@ -11,7 +11,8 @@ import { SLOT_LABELS } from '@/features/states/photo-slots';
 import type { StatePhotos } from '@/features/states/state.repository';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
-const TILE_CLASS_NAME = 'h-15 w-full rounded-md';
+// A tile is 76 px wide on the narrowest screen; larger text would break inside a word.
+const MAX_FONT_SCALE = 1.5;
 
 interface SlotStripProps {
   photos: StatePhotos;
@@ -36,25 +37,32 @@ export function SlotStrip({ photos, selectedSlot, onSelect, onAdd }: SlotStripPr
             className="flex-1 items-center gap-1"
             onPress={() => (photo ? onSelect(slot) : onAdd(slot))}
           >
-            {photo ? (
-              <PhotoThumbnail
-                thumbnailPath={photo.thumbnailPath}
-                className={mergeClassNames(
-                  TILE_CLASS_NAME,
-                  isSelected ? 'border-accent border-2' : 'border-border border'
-                )}
-              />
-            ) : (
-              <View
-                className={mergeClassNames(
-                  TILE_CLASS_NAME,
-                  'border-muted-foreground items-center justify-center border border-dashed'
-                )}
-              >
+            <View
+              className={mergeClassNames(
+                'h-15 w-full items-center justify-center rounded-md',
+                // The padding separates the border from a photo of a similar color.
+                isSelected && 'border-accent border-2 p-0.5',
+                !photo && 'border-muted-foreground border border-dashed'
+              )}
+            >
+              {photo ? (
+                <PhotoThumbnail
+                  thumbnailPath={photo.thumbnailPath}
+                  className={mergeClassNames(
+                    'w-full flex-1',
+                    isSelected ? 'rounded-sm' : 'border-border border'
+                  )}
+                />
+              ) : (
                 <Icon icon={Plus} tone="muted" />
-              </View>
-            )}
-            <Text variant="small" tone={isSelected ? 'default' : 'muted'} className="text-center">
+              )}
+            </View>
+            <Text
+              variant="small"
+              tone={isSelected ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className={mergeClassNames('text-center', isSelected && 'font-semibold')}
+            >
               {SLOT_LABELS[slot]}
             </Text>
           </Touchable>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '@/db/schema/limits';
-import { PartList } from '@/features/states/components/part-list';
-import { PartsHeading } from '@/features/states/components/parts-heading';
+import { PartsSection } from '@/features/states/components/parts-section';
 import { StateTextField } from '@/features/states/components/state-text-field';
 
 interface StateDetailsFormProps {
@@ -22,9 +21,12 @@ export function StateDetailsForm({ projectId, stateId }: StateDetailsFormProps):
         placeholder="What you did, and what to remember"
         maxLength={MAX_NOTE_LENGTH}
         multiline
+        style={styles.note}
       />
-      <PartsHeading projectId={projectId} stateId={stateId} />
-      <PartList stateId={stateId} />
+      <PartsSection projectId={projectId} stateId={stateId} />
     </View>
   );
 }
+
+// The field starts one line high and grows with its text, which leaves room for the parts.
+const styles = StyleSheet.create({ note: { minHeight: 48 } });

@@ -1,8 +1,8 @@
 import Film from 'lucide-react-native/icons/film';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Replace from 'lucide-react-native/icons/switch-camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -20,7 +20,7 @@ import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { getStatePhotos, type StateWithoutText } from '@/features/states/state.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const TOOL_CLASS_NAME = 'min-h-14 gap-0.5 rounded-none border-0 py-2';
+const TOOL_CLASS_NAME = 'min-h-14 flex-auto gap-0.5 self-stretch rounded-none border-0 px-0 py-2';
 const MIN_PHOTO_HEIGHT_PX = 220;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
 const GUTTER_WIDTH_PX = 16;
@@ -54,8 +54,8 @@ export function StatePhotoSection({
   const toolProps = { className: TOOL_CLASS_NAME, disabled: actions.isWriting };
 
   return (
-    <View className="pt-1">
-      <Card className="mb-3">
+    <View className="gap-3 pt-1 pb-3">
+      <Card>
         <View className="bg-muted" style={{ height }}>
           <PhotoView
             photo={photo}
@@ -63,16 +63,18 @@ export function StatePhotoSection({
             className="flex-1"
             onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
           />
+          <Button
+            label="Markup"
+            icon={PenLine}
+            variant="secondary"
+            size="small"
+            disabled={actions.isWriting}
+            className="absolute right-2 bottom-2 px-3"
+            onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
+          />
         </View>
         <Divider />
         <View className="flex-row items-center">
-          <TileButton
-            {...toolProps}
-            icon={PenLine}
-            iconTone="accent"
-            label="Markup"
-            onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
-          />
           <TileButton
             {...toolProps}
             icon={RotateCw}
@@ -81,7 +83,7 @@ export function StatePhotoSection({
           />
           <TileButton
             {...toolProps}
-            icon={Replace}
+            icon={SwitchCamera}
             label="Replace"
             onPress={() => actions.fillSlot(slot)}
           />
@@ -93,6 +95,13 @@ export function StatePhotoSection({
               onPress={() => actions.removePhoto(slot)}
             />
           )}
+          <TileButton
+            {...toolProps}
+            icon={ImagePlus}
+            label="Add detail"
+            aria-label="Add detail photo"
+            onPress={actions.addDetailPhoto}
+          />
           <PhotoMenu stateId={stateId} slot={slot} photo={photo} />
         </View>
       </Card>
@@ -102,24 +111,15 @@ export function StatePhotoSection({
         onSelect={setRequestedSlot}
         onAdd={actions.fillSlot}
       />
-      <View className="-mx-2 flex-row flex-wrap justify-between">
+      {videoSourceId !== null && timeMs !== null && (
         <Button
-          label="Add detail photo"
-          icon={ImagePlus}
-          variant="text"
+          label="Watch video"
+          icon={Film}
+          variant="secondary"
           size="small"
-          onPress={actions.addDetailPhoto}
+          onPress={() => navigation.navigate('VideoPlayback', { videoSourceId, timeMs })}
         />
-        {videoSourceId !== null && timeMs !== null && (
-          <Button
-            label="Watch video"
-            icon={Film}
-            variant="text"
-            size="small"
-            onPress={() => navigation.navigate('VideoPlayback', { videoSourceId, timeMs })}
-          />
-        )}
-      </View>
+      )}
     </View>
   );
 }

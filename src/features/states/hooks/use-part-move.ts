@@ -15,7 +15,7 @@ export function usePartMove(projectId: string, position?: number): () => void {
     const scope = await showChoiceDialog<number | 'all'>({
       title: 'Move parts to previous state?',
       message:
-        'For photos taken after each part came off. Parts, notes and container labels join those of the state before, and nothing is overwritten. Pins stay on their photos but lose their links.',
+        'For parts that are listed one photo too late. Parts, notes and bag labels join those of the state before, and nothing is overwritten. Pins stay on their photos but lose their links.',
       choices:
         position === undefined
           ? [{ value: 'all', label: 'Move for all states' }]

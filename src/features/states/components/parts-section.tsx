@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/text';
 import type { ProjectDirection } from '@/db/schema/enums';
 import { MAX_CONTAINER_LABEL_LENGTH } from '@/db/schema/limits';
 import { useQuery } from '@/db/use-query';
-import { findProject } from '@/features/projects/project.repository';
+import { findProjectDirection } from '@/features/projects/project.repository';
+import { PartList } from '@/features/states/components/part-list';
 import { StateTextField } from '@/features/states/components/state-text-field';
 import { getNextContainerLabel } from '@/features/states/container-label.repository';
 import { findStateText, updateStateText } from '@/features/states/state.repository';
@@ -18,20 +19,20 @@ import { findStateText, updateStateText } from '@/features/states/state.reposito
 const WORDING: Record<ProjectDirection, { title: string; reminder: string }> = {
   teardown: {
     title: 'Parts removed',
-    reminder: 'Still fitted in this photo, and next to come off.'
+    reminder: 'List what is in this photo and comes off next.'
   },
-  build: { title: 'Parts fitted', reminder: 'Just fitted, and in place in this photo.' }
+  build: { title: 'Parts fitted', reminder: 'List what you fitted just before this photo.' }
 };
 
-interface PartsHeadingProps {
+interface PartsSectionProps {
   projectId: string;
   stateId: string;
 }
 
-/** The heading of a state's parts, with the label of the container that holds them. */
-export function PartsHeading({ projectId, stateId }: PartsHeadingProps): ReactElement {
+/** A state's parts, with the label of the container that holds them. */
+export function PartsSection({ projectId, stateId }: PartsSectionProps): ReactElement {
   const runTransaction = useTransaction();
-  const { title, reminder } = WORDING[useQuery(findProject, projectId)?.direction ?? 'teardown'];
+  const { title, reminder } = WORDING[useQuery(findProjectDirection, projectId) ?? 'teardown'];
   const label = useQuery(findStateText, stateId, 'containerLabel');
   const [isEditingLabel, setIsEditingLabel] = useState(false);
 
@@ -62,15 +63,12 @@ export function PartsHeading({ projectId, stateId }: PartsHeadingProps): ReactEl
           />
         )}
       </SectionHeader>
-      <Text variant="small" tone="muted" className="mb-2">
-        {reminder}
-      </Text>
       {isEditingLabel && (
         <StateTextField
           stateId={stateId}
           column="containerLabel"
-          label="Container label"
-          hint="What you wrote on the bag or compartment."
+          label="Bag label"
+          hint="What you wrote on the bag or compartment. Clear it to remove the label."
           maxLength={MAX_CONTAINER_LABEL_LENGTH}
           enterKeyHint="done"
           autoFocus
@@ -78,6 +76,10 @@ export function PartsHeading({ projectId, stateId }: PartsHeadingProps): ReactEl
           onFinish={() => setIsEditingLabel(false)}
         />
       )}
+      <PartList stateId={stateId} />
+      <Text variant="small" tone="muted" className="mt-2">
+        {reminder}
+      </Text>
     </>
   );
 }
