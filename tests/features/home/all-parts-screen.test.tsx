@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProjectFixture } from '@tests/support/project-fixture';
 import { renderApp } from '@tests/support/render-app';
-import { advanceTime, pressButton } from '@tests/support/user-actions';
+import { advanceTime, pressButton, typeText } from '@tests/support/user-actions';
 
 async function openProject() {
   const { services, projectId } = createProjectFixture([
@@ -25,7 +25,7 @@ it('totals the parts that share a name', async () => {
 
   await pressButton(/All parts/);
 
-  expect(await screen.findByLabelText('6 in total')).toBeOnTheScreen();
+  expect(await screen.findByText('6 in total')).toBeOnTheScreen();
 });
 
 it.each([
@@ -37,7 +37,7 @@ it.each([
   await openProject();
   await pressButton(/All parts/);
 
-  fireEvent.changeText(screen.getByLabelText('Filter parts'), filter);
+  typeText('Filter parts', filter);
   await advanceTime(300);
 
   expect(screen.getByRole('button', { name: /×/ })).toHaveAccessibleName(expectedName);
