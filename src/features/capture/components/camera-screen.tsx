@@ -5,10 +5,24 @@ import { Screen } from '@/components/ui/screen';
 import { CameraUnavailable } from '@/features/capture/components/camera-unavailable';
 import { Viewfinder, type ViewfinderOptions } from '@/features/capture/components/viewfinder';
 import { fitInside, type Size } from '@/lib/image-size';
+import { mergeClassNames } from '@/theme/merge-class-names';
 
 const ASPECT_RATIOS = { picture: { width: 3, height: 4 }, video: { width: 9, height: 16 } };
 /** On a short screen, the controls overlap the viewfinder so that it keeps this height. */
 const MIN_VIEWFINDER_HEIGHT_PX = 520;
+/** Behind a translucent panel, an overlap this small looks like a shadow, so it stays hidden. */
+const MAX_HIDDEN_HEIGHT_PX = 16;
+
+function calculateViewfinderLayout(
+  aspectRatio: Size,
+  { width, height }: Size,
+  controlsHeight: number
+): { size: Size; coveredHeight: number } {
+  const uncoveredHeight = height - controlsHeight;
+  const maxHeight = Math.max(uncoveredHeight, Math.min(height, MIN_VIEWFINDER_HEIGHT_PX));
+  const size = fitInside(aspectRatio, { width, height: maxHeight });
+  return { size, coveredHeight: Math.max(0, size.height - uncoveredHeight) };
+}
 
 interface CameraScreenProps extends ViewfinderOptions {
   /** The panel at the bottom. */
@@ -25,23 +39,23 @@ export function CameraScreen({ controls, ...options }: CameraScreenProps): React
     return <CameraUnavailable camera={camera} />;
   }
 
-  function renderViewfinder({ width, height }: Size): ReactElement {
-    const uncoveredHeight = height - controlsHeight;
-    const maxHeight = Math.max(uncoveredHeight, Math.min(height, MIN_VIEWFINDER_HEIGHT_PX));
-    const size = fitInside(ASPECT_RATIOS[mode], { width, height: maxHeight });
-    const coveredHeight = Math.max(0, size.height - uncoveredHeight);
-    return <Viewfinder {...options} size={size} coveredHeight={coveredHeight} />;
-  }
+  const layout = area && calculateViewfinderLayout(ASPECT_RATIOS[mode], area, controlsHeight);
+  const isPanelTranslucent = layout && layout.coveredHeight > MAX_HIDDEN_HEIGHT_PX;
 
   return (
     <Screen isFullWidth>
       <View className="flex-1 items-center" onLayout={event => setArea(event.nativeEvent.layout)}>
-        {area && renderViewfinder(area)}
+        {layout && <Viewfinder {...options} {...layout} />}
         <View
           className="absolute inset-x-0 bottom-0"
           onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
         >
-          <View className="bg-background absolute inset-0 opacity-80" />
+          <View
+            className={mergeClassNames(
+              'bg-background absolute inset-0',
+              isPanelTranslucent && 'opacity-80'
+            )}
+          />
           <View className="max-w-content w-full self-center px-4">{controls}</View>
         </View>
       </View>

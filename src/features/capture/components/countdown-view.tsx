@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Text } from '@/components/ui/text';
+
+const DIGIT_STYLE = { fontSize: 104, lineHeight: 128 };
 
 export function CountdownView({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
   useAnnouncement(String(remainingSeconds));
 
   return (
-    <View className="absolute inset-0 items-center justify-center">
+    <View className="absolute inset-0 items-center justify-center pb-20">
       <View className="bg-overlay h-40 w-40 items-center justify-center rounded-full">
         <Text
           role="timer"
@@ -16,7 +18,7 @@ export function CountdownView({ remainingSeconds }: { remainingSeconds: number }
           tone="white"
           isTabular
           allowFontScaling={false}
-          style={styles.digit}
+          style={DIGIT_STYLE}
         >
           {remainingSeconds}
         </Text>
@@ -24,5 +26,3 @@ export function CountdownView({ remainingSeconds }: { remainingSeconds: number }
     </View>
   );
 }
-
-const styles = StyleSheet.create({ digit: { fontSize: 104, lineHeight: 128 } });

@@ -21,8 +21,8 @@ const OPTION_LABELS: Record<PhotoSlot, string> = {
 
 function formatSavedMessage({ state, slot }: Shot): string {
   const slotPrefix = slot === 'primary' ? '' : `${OPTION_LABELS[slot].toLowerCase()} of `;
-  // A no-break space keeps the number with its noun when large text wraps.
-  return `Saved as ${slotPrefix}state\u00a0${state.position + 1}`;
+  // A no-break space keeps each number with its noun when large text wraps.
+  return `Saved as ${slotPrefix}state ${state.position + 1}`.replace(/ (?=\d)/g, '\u00a0');
 }
 
 interface SlotPickerProps {
