@@ -10,6 +10,7 @@ import {
 import {
   clickButton,
   createProject,
+  fillField,
   getButton,
   getVisibleText
 } from '@tests/e2e/support/user-actions';
@@ -20,9 +21,9 @@ async function expectText(page: Page, text: string | RegExp) {
 
 async function addNoteAndPart(page: Page, changeNote: string, partName: string) {
   await clickButton(page, 'Note and parts');
-  await page.getByRole('textbox', { name: 'Change note' }).fill(changeNote);
+  await fillField(page, 'Change note', changeNote);
   await clickButton(page, 'Add part');
-  await page.getByRole('textbox', { name: 'Part name' }).fill(partName);
+  await fillField(page, 'Part name', partName);
   await clickButton(page, 'Increase quantity');
   await clickButton(page, 'Back to camera');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -1,41 +1,89 @@
+import type { Page } from '@playwright/test';
+
 import { test } from '@tests/e2e/support/fixtures';
 import { openAppWithSamples, updatePreviewSettings } from '@tests/e2e/support/preview-actions';
+import { clickButton, fillField, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { suspendTask } from '@tests/screenshots/support/suspend-task';
+
+async function selectSlot(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
+}
+
+/** Drops every one-second timeout, so that the countdown stays at its first value. */
+async function suspendCountdown(page: Page) {
+  await page.evaluate(() => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (target, _, args) => (args[1] === 1000 ? 0 : Reflect.apply(target, window, args))
+    });
+  });
+}
 
 test('photo capture', async ({ page }) => {
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true }).last();
+  test.slow();
   await openAppWithSamples(page);
-  await getButton('Six-key keypad').click();
-  await getButton('Photo capture').click();
-  await getButton('Shutter').click({ trial: true });
-  await captureScreen(page, 'capture/ready');
+  await clickButton(page, 'Six-key keypad');
+  await clickButton(page, 'Photo capture');
 
-  await getButton('Shutter').click();
-  await getButton('Discard').waitFor();
-  await captureScreen(page, 'capture/slot-picker');
+  await test.step('first shot', async () => {
+    await getButton(page, 'Shutter').click({ trial: true });
+    await captureScreen(page, 'capture/ready');
+    const resumeSave = await suspendTask(page, 'createImageBitmap');
+    await clickButton(page, 'Shutter');
+    await captureScreen(page, 'capture/saving');
+    await resumeSave();
+    await getButton(page, 'Discard').waitFor();
+    await captureScreen(page, 'capture/slot-picker');
+  });
 
-  await getButton('Note and parts').click();
-  await page.getByRole('textbox', { name: 'Change note' }).fill('Rubber feet last');
-  await getButton('Add bag label').click();
-  await captureScreen(page, 'capture/note-sheet');
-  await getButton('Add part').click();
-  await page.getByRole('textbox', { name: 'Part name' }).fill('sc');
-  await captureScreen(page, 'capture/note-sheet-part');
-  await getButton('Back to camera').click();
+  await test.step('note sheet', async () => {
+    await clickButton(page, 'Note and parts');
+    await fillField(page, 'Change note', 'Rubber feet last');
+    await clickButton(page, 'Add bag label');
+    await captureScreen(page, 'capture/note-sheet');
+    await clickButton(page, 'Add part');
+    await fillField(page, 'Part name', 'sc');
+    await captureScreen(page, 'capture/note-sheet-part');
+    await clickButton(page, 'Back to camera');
+  });
 
-  await getButton('Discard').click();
-  await captureScreen(page, 'capture/discard');
-  await getButton('Cancel').click();
+  await test.step('slot dialogs', async () => {
+    await selectSlot(page, 'Detail 1');
+    await getVisibleText(page, 'Saved as detail 1 of state 6').waitFor();
+    await clickButton(page, 'Shutter');
+    await getVisibleText(page, 'Saved as state 7').waitFor();
+    await selectSlot(page, 'Detail 1');
+    await captureScreen(page, 'capture/slot-conflict');
+    await clickButton(page, 'Use Detail 2');
+    await clickButton(page, 'Discard');
+    await captureScreen(page, 'capture/discard');
+    await clickButton(page, 'Cancel');
+  });
 
-  await updatePreviewSettings(page, { isStorageFull: true });
-  await getButton('Shutter').click();
-  await getButton('OK').waitFor();
-  await captureScreen(page, 'capture/storage-full');
-  await getButton('OK').click();
+  await test.step('countdown', async () => {
+    await suspendCountdown(page);
+    await page.getByRole('switch', { name: 'Flash' }).click();
+    await page.getByRole('switch', { name: '3-second timer' }).click();
+    await clickButton(page, 'Shutter');
+    await captureScreen(page, 'capture/countdown');
+    await clickButton(page, 'Cancel timer');
+    await page.getByRole('switch', { name: '3-second timer' }).click();
+  });
 
-  await getButton('Close').click();
-  await updatePreviewSettings(page, { isStorageFull: false, isCameraDenied: true });
-  await getButton('Photo capture').click();
-  await getButton('Open settings').waitFor();
-  await captureScreen(page, 'capture/permission-denied');
+  await test.step('failures', async () => {
+    await updatePreviewSettings(page, { isStorageFull: true });
+    await clickButton(page, 'Shutter');
+    await getButton(page, 'OK').waitFor();
+    await captureScreen(page, 'capture/storage-full');
+    await clickButton(page, 'OK');
+
+    // The test browser has no access to a webcam.
+    await updatePreviewSettings(page, { isWebcamEnabled: true });
+    await getButton(page, 'Try again').waitFor();
+    await captureScreen(page, 'capture/camera-failure');
+
+    await updatePreviewSettings(page, { isCameraDenied: true });
+    await getButton(page, 'Open settings').waitFor();
+    await captureScreen(page, 'capture/permission-denied');
+  });
 });

@@ -1,40 +1,47 @@
 import { test } from '@tests/e2e/support/fixtures';
+import { openSampleState } from '@tests/e2e/support/markup-actions';
 import { openAppWithSamples } from '@tests/e2e/support/preview-actions';
+import { clickButton, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
-test('state editor and all parts', async ({ page }) => {
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+test('state editor', async ({ page }) => {
+  test.slow();
   await openAppWithSamples(page);
-  await getButton('Portable radio').click();
-  await getButton(/^4\. /).click();
-  await getButton('Markup').waitFor();
+  await openSampleState(page, 5);
+  await getButton(page, 'Markup').waitFor();
   await captureScreen(page, 'states/editor');
 
-  await page.getByRole('tab').last().click();
-  await getButton('Photo options').click();
-  await captureScreen(page, 'states/photo-menu');
-  await page.keyboard.press('Escape');
-  await getButton('Replace').click();
-  await captureScreen(page, 'states/replace-photo');
-  await getButton('Cancel').click();
+  await test.step('photo actions', async () => {
+    await page.getByRole('tab', { name: 'Detail 1' }).click();
+    await captureScreen(page, 'states/editor-detail');
+    await clickButton(page, 'Photo options');
+    await captureScreen(page, 'states/photo-menu');
+    await page.keyboard.press('Escape');
+    await clickButton(page, 'Add detail photo');
+    await captureScreen(page, 'states/detail-limit');
+    await clickButton(page, 'OK');
+    await clickButton(page, 'Remove');
+    await captureScreen(page, 'states/remove-photo');
+    await clickButton(page, 'Cancel');
+  });
 
-  await getButton('State options').click();
-  await captureScreen(page, 'states/state-menu');
-  await page.getByRole('menuitem', { name: 'Move parts to previous state' }).click();
-  await captureScreen(page, 'states/move-parts');
-  await getButton('Cancel').click();
+  await test.step('state actions', async () => {
+    await clickButton(page, 'State options');
+    await captureScreen(page, 'states/state-menu');
+    await page.getByRole('menuitem', { name: 'Move parts to previous state' }).click();
+    await captureScreen(page, 'states/move-parts');
+    await clickButton(page, 'Cancel');
+  });
 
-  await getButton('Add part').click();
-  await page.getByRole('textbox', { name: 'Part name' }).fill('sc');
-  await getButton('Add part').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'states/part-entry');
-  await getButton('Delete part').click();
-  await captureScreen(page, 'states/part-deleted');
-
-  await page.getByLabel(/back/i).filter({ visible: true }).first().click();
-  await getButton(/^All parts/).click();
-  await captureScreen(page, 'states/all-parts');
-  await page.getByRole('searchbox', { name: 'Filter parts' }).fill('gasket');
-  await page.getByText('No matching parts').waitFor();
-  await captureScreen(page, 'states/all-parts-no-matches');
+  await test.step('replacement with a portrait photo', async () => {
+    await page.getByRole('tab', { name: 'Primary' }).click();
+    await clickButton(page, 'Replace');
+    await captureScreen(page, 'states/replace-photo');
+    await clickButton(page, 'Take photo');
+    await getButton(page, 'Shutter').click({ trial: true });
+    await captureScreen(page, 'states/slot-capture');
+    await clickButton(page, 'Shutter');
+    await getButton(page, 'Markup').waitFor();
+    await captureScreen(page, 'states/editor-portrait');
+  });
 });

@@ -9,6 +9,17 @@ export async function clickButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
+export async function fillField(page: Page, name: string, text: string) {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function clickHeaderBack(page: Page) {
+  await page
+    .getByLabel(/(^Go|,) back$/)
+    .filter({ visible: true })
+    .click();
+}
+
 /** Ignores the screens below the top one, which stay in the document. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first();
@@ -17,6 +28,6 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 /** Starts on the projects list and ends on the new teardown's screen. */
 export async function createProject(page: Page, title: string) {
   await clickButton(page, 'New project');
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await fillField(page, 'Title', title);
   await clickButton(page, 'Save');
 }
