@@ -6,6 +6,8 @@ import type { Capture, ProjectOperations, StateView } from './project-operations
 
 interface ModelProject {
   states: StateView[];
+  /** Oldest first. It can contain states that were deleted or reset since. */
+  completionLog: StateView[];
   order: GuideOrder;
   runCount: number;
   isStarted: boolean;
@@ -40,7 +42,13 @@ function getCurrentIndex(project: ModelProject) {
 
 /** The app's rules on plain arrays. It shares no code with the app. */
 export class ProjectModel implements ProjectOperations {
-  project: ModelProject = { states: [], order: 'reverse', runCount: 1, isStarted: false };
+  project: ModelProject = {
+    states: [],
+    completionLog: [],
+    order: 'reverse',
+    runCount: 1,
+    isStarted: false
+  };
   readonly projects = [this.project];
   captureCount = 0;
   shot: ModelShot | null = null;
@@ -121,13 +129,15 @@ export class ProjectModel implements ProjectOperations {
   completeStep(position: number) {
     if (position === this.getCurrentPosition()) {
       this.project.states[position].isCompleted = true;
+      this.project.completionLog.push(this.project.states[position]);
     }
   }
 
   undoStep() {
-    const previousStep = listSteps(this.project)[getCurrentIndex(this.project) - 1];
-    if (previousStep) {
-      previousStep.isCompleted = false;
+    const { states, completionLog } = this.project;
+    const lastStep = completionLog.findLast(state => state.isCompleted && states.includes(state));
+    if (lastStep) {
+      lastStep.isCompleted = false;
     }
   }
 
@@ -142,7 +152,7 @@ export class ProjectModel implements ProjectOperations {
   }
 
   importProject(keepsProgress: boolean) {
-    const { states, order, runCount } = cloneDeep(this.exportedProject!);
+    const { states, completionLog, order, runCount } = cloneDeep(this.exportedProject!);
     for (const state of states) {
       // A project file lists the detail photos without gaps.
       if (state.photoLabels.detail1 === null) {
@@ -153,6 +163,7 @@ export class ProjectModel implements ProjectOperations {
     }
     this.project = {
       states,
+      completionLog,
       order: keepsProgress ? order : 'reverse',
       runCount: keepsProgress ? runCount : 1,
       isStarted: states.some(state => state.isCompleted)

@@ -7,6 +7,7 @@ import {
   setPartChecked,
   undoLastStep
 } from '@/features/guide/guide-run.repository';
+import { createState } from '@tests/support/factories';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 
 import { createGuide } from './guide-fixture';
@@ -48,6 +49,16 @@ describe('undoLastStep', () => {
     store.runTransaction(transaction => undoLastStep(transaction, projectId));
 
     expect(getProgress()).toMatchObject({ status: 'inProgress', currentIndex });
+  });
+
+  it('reopens the most recently completed step when it precedes older completed steps', () => {
+    const { services, store, projectId, getProgress } = createGuide({ completedCount: 2 });
+    const appendedState = createState(services, projectId);
+    store.runTransaction(transaction => completeStep(transaction, projectId, appendedState.id));
+
+    store.runTransaction(transaction => undoLastStep(transaction, projectId));
+
+    expect(getProgress().currentStateId).toBe(appendedState.id);
   });
 });
 

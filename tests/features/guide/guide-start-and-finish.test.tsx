@@ -27,6 +27,20 @@ describe('before a run', () => {
     expect(listPartLabels()).toEqual(expectedLabels);
   });
 
+  it('selects reverse order again after a forward run of a teardown', async () => {
+    await renderGuide(createGuide({ order: 'forward', completedCount: 3 }));
+
+    await pressButton('Reset guide');
+
+    expect(screen.getByRole('radio', { name: 'Reverse' })).toBeChecked();
+  });
+
+  it('totals the part quantities, as the Project screen does', async () => {
+    await renderGuide(createGuide());
+
+    expect(screen.getByRole('heading', { name: 'Parts you will need (4)' })).toBeOnTheScreen();
+  });
+
   it('starts in the chosen order', async () => {
     await renderGuide(createGuide());
     await pressControl('radio', 'Forward');

@@ -62,7 +62,7 @@ export function useGuideActions(progress: GuideProgress, onRunChange?: () => voi
     undoAction: {
       label: 'Undo last step',
       icon: Undo2,
-      disabled: progress.currentIndex === 0,
+      disabled: progress.completedCount === 0,
       onSelect: () => changeRun(transaction => undoLastStep(transaction, projectId))
     },
     changeOrderAction: {
