@@ -3,19 +3,28 @@ import type { GuideOrder, ProjectDirection } from '@/db/schema/enums';
 export const ORDER_LABELS: Record<GuideOrder, string> = { forward: 'Forward', reverse: 'Reverse' };
 
 interface GuideWording {
+  orderCaption: string;
   partsHeading: string;
   finishedHeading: string;
 }
 
-const DISASSEMBLY_WORDING = { partsHeading: 'Remove', finishedHeading: 'Taken apart' };
+const DISASSEMBLY_WORDING = {
+  orderCaption: 'Take it apart',
+  partsHeading: 'Remove',
+  finishedHeading: 'Taken apart'
+};
 
 const GUIDE_WORDING: Record<ProjectDirection, Record<GuideOrder, GuideWording>> = {
   teardown: {
     forward: DISASSEMBLY_WORDING,
-    reverse: { partsHeading: 'Put back', finishedHeading: 'Back together' }
+    reverse: {
+      orderCaption: 'Put it back together',
+      partsHeading: 'Put back',
+      finishedHeading: 'Back together'
+    }
   },
   build: {
-    forward: { partsHeading: 'Fit', finishedHeading: 'Build finished' },
+    forward: { orderCaption: 'Build it', partsHeading: 'Fit', finishedHeading: 'Build finished' },
     reverse: DISASSEMBLY_WORDING
   }
 };

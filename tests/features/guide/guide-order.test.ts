@@ -1,13 +1,17 @@
 import { getGuideWording } from '@/features/guide/guide-order';
 
 it.each([
-  ['teardown', 'reverse', 'Put back', 'Back together'],
-  ['teardown', 'forward', 'Remove', 'Taken apart'],
-  ['build', 'forward', 'Fit', 'Build finished'],
-  ['build', 'reverse', 'Remove', 'Taken apart']
+  ['teardown', 'reverse', 'Put it back together', 'Put back', 'Back together'],
+  ['teardown', 'forward', 'Take it apart', 'Remove', 'Taken apart'],
+  ['build', 'forward', 'Build it', 'Fit', 'Build finished'],
+  ['build', 'reverse', 'Take it apart', 'Remove', 'Taken apart']
 ] as const)(
-  'gives a %s in %s order the headings "%s" and "%s"',
-  (direction, order, partsHeading, finishedHeading) => {
-    expect(getGuideWording(direction, order)).toEqual({ partsHeading, finishedHeading });
+  'labels a %s in %s order with "%s", "%s" and "%s"',
+  (direction, order, orderCaption, partsHeading, finishedHeading) => {
+    expect(getGuideWording(direction, order)).toEqual({
+      orderCaption,
+      partsHeading,
+      finishedHeading
+    });
   }
 );

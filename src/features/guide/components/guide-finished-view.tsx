@@ -95,6 +95,11 @@ export function GuideFinishedView({
         <Text tone="muted" className="text-center">
           {formatRunSummary(progress)}
         </Text>
+        {uncheckedCount === 0 && (
+          <Text variant="small" tone="muted" className="mt-3 text-center">
+            Reset the guide to follow it again. Your photos stay.
+          </Text>
+        )}
       </View>
       {uncheckedCount > 0 && <SectionHeader title="Not ticked off" />}
     </View>

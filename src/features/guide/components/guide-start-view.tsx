@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -19,7 +18,12 @@ import { GUIDE_ORDERS } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
 import { GuidePartList } from '@/features/guide/components/guide-part-list';
-import { getDefaultOrder, getStepIndex, ORDER_LABELS } from '@/features/guide/guide-order';
+import {
+  getDefaultOrder,
+  getGuideWording,
+  getStepIndex,
+  ORDER_LABELS
+} from '@/features/guide/guide-order';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { startGuideRun } from '@/features/guide/guide-run.repository';
 import { countGuideParts } from '@/features/guide/guide-step.repository';
@@ -62,8 +66,11 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
         options={GUIDE_ORDERS.map(value => ({ value, label: ORDER_LABELS[value] }))}
         value={order}
         onChange={setOrder}
-        className="my-4"
+        className="mt-4"
       />
+      <Text aria-live="polite" tone="muted" className="mt-2 mb-3 text-center">
+        {getGuideWording(progress.direction, order).orderCaption}
+      </Text>
       <View className="flex-row gap-3">
         <EndpointPhoto photo={firstPhoto} caption="Start" />
         <View className="justify-center pb-6">
@@ -71,11 +78,12 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
         </View>
         <EndpointPhoto photo={lastPhoto} caption={`After ${formatCount(stepCount, 'step')}`} />
       </View>
-      <SectionHeader title={partCount > 0 ? `Parts you will need (${totalQuantity})` : 'Parts'} />
-      {partCount === 0 && (
-        <Card className="p-3.5">
-          <Text tone="muted">This project lists no parts. Match each photo in turn.</Text>
-        </Card>
+      {partCount > 0 ? (
+        <SectionHeader title={`Parts you will need (${totalQuantity})`} />
+      ) : (
+        <Text tone="muted" className="mt-6 text-center">
+          This project lists no parts. Match each photo in turn.
+        </Text>
       )}
     </View>
   );
