@@ -35,7 +35,7 @@ function saveDatabase(connection: SqlJsDatabase): void {
 
 /** On a phone every change appends to the write-ahead log, even one that adds no page. */
 function assertSpaceForQuery(query: string): void {
-  if (/^\s*(insert|update|delete)/i.test(query) && getFreeSpaceBytes() < PAGE_SIZE_BYTES) {
+  if (/^\s*(create|insert|update|delete)/i.test(query) && getFreeSpaceBytes() < PAGE_SIZE_BYTES) {
     throw new Error('database or disk is full');
   }
 }

@@ -26,6 +26,11 @@ test('following a teardown', async ({ page }) => {
   await captureScreen(page, 'guide/reset-dialog');
   await clickButton(page, 'Cancel');
 
+  await clickButton(page, 'Guide options');
+  await page.getByRole('menuitem', { name: 'Change order' }).click();
+  await captureScreen(page, 'guide/change-order-dialog');
+  await clickButton(page, 'Cancel');
+
   for (let stepNumber = 3; stepNumber <= 7; stepNumber += 1) {
     await clickButton(page, 'Done, next');
   }
@@ -79,6 +84,18 @@ test('following portrait photos, without text and with long text', async ({ page
 
   await clickButton(page, 'Done, next');
   await captureScreen(page, 'guide/finished-portrait');
+
+  await clickButton(page, 'Reset guide');
+  await clickButton(page, 'Start');
+  for (let deletedCount = 0; deletedCount < 2; deletedCount += 1) {
+    await clickButton(page, 'Guide options');
+    await page.getByRole('menuitem', { name: 'Edit state' }).click();
+    await clickButton(page, 'State options');
+    await page.getByRole('menuitem', { name: 'Delete state' }).click();
+    await clickButton(page, 'Delete state');
+  }
+  await getVisibleText(page, 'No steps yet').waitFor();
+  await captureScreen(page, 'guide/empty');
 });
 
 test('following the frames of a video', async ({ browser, page }) => {

@@ -1,5 +1,9 @@
 import { test } from '@tests/e2e/support/fixtures';
-import { launchApp, openAppWithSamples, reloadApp } from '@tests/e2e/support/preview-actions';
+import {
+  launchApp,
+  openAppWithSamples,
+  updatePreviewSettings
+} from '@tests/e2e/support/preview-actions';
 import { clickButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
@@ -26,6 +30,12 @@ test('first launch and first project', async ({ page }) => {
   await clickButton(page, 'Close');
   await captureScreen(page, 'home/new-project-discard');
   await clickButton(page, 'Keep editing');
+
+  await updatePreviewSettings(page, { isStorageFull: true });
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'home/new-project-storage-full');
+  await clickButton(page, 'OK');
+  await updatePreviewSettings(page, { isStorageFull: false });
 
   await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-empty');
@@ -70,24 +80,15 @@ test('projects list, search and project', async ({ page }) => {
   await page.getByRole('menuitem', { name: 'Edit details' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
   await page.getByRole('textbox', { name: 'Description' }).fill(LONG_DESCRIPTION);
+  await captureScreen(page, 'home/edit-details');
   await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-long-text');
 
   await page.getByLabel('Projects, back').click();
   await captureScreen(page, 'home/projects-long-text');
-});
 
-test('database failure', async ({ page }) => {
-  await launchApp(page);
-  await clickButton(page, 'I understand');
-  await page.evaluate(async () => {
-    const rootDirectory = await navigator.storage.getDirectory();
-    const databaseFile = await rootDirectory.getFileHandle('putback.db');
-    const writer = await databaseFile.createWritable();
-    await writer.write('Invalid SQLite header');
-    await writer.close();
-  });
-  await reloadApp(page);
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'home/database-failure');
+  await clickButton(page, `Options for ${LONG_TITLE}`);
+  await captureScreen(page, 'home/project-card-menu');
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await captureScreen(page, 'home/rename-project');
 });
