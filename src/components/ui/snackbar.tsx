@@ -85,10 +85,10 @@ function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
       >
         <Animated.View entering={FadeIn.duration(DURATIONS_MS.enter)}>
           <View
-            className="border-border bg-muted min-h-12 flex-row items-center rounded-md border px-2"
+            className="border-border bg-muted min-h-12 flex-row flex-wrap items-center justify-end rounded-md border px-2"
             style={FLOATING_SHADOW}
           >
-            <Text className="flex-1 px-2 py-3">{message}</Text>
+            <Text className="grow basis-36 px-2 py-3">{message}</Text>
             {action && (
               <Button label={action.label} variant="text" size="small" onPress={runAction} />
             )}
