@@ -49,12 +49,7 @@ function CoverTile({ choice, isSelected, onSelect }: CoverTileProps): ReactEleme
           </View>
         )}
       </View>
-      <Text
-        variant="caption"
-        tone={isSelected ? 'accent' : 'muted'}
-        numberOfLines={1}
-        className="text-center"
-      >
+      <Text variant="caption" tone={isSelected ? 'accent' : 'muted'} className="text-center">
         {label}
       </Text>
     </Touchable>
