@@ -57,3 +57,11 @@ export function findVideoProblem(
   const video = getVideoSourceSummaries(database, projectId).find(({ id }) => id === videoSourceId);
   return video === undefined ? null : classifyProblem(video);
 }
+
+/** Returns the open draft of the project's newest video that can be reviewed. */
+export function findLatestDraftId(database: Database, projectId: string): string | null {
+  const video = getVideoListItems(database, projectId).find(
+    item => item.openDraftId !== null && isReviewable(item)
+  );
+  return video?.openDraftId ?? null;
+}

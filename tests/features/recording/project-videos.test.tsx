@@ -115,6 +115,14 @@ describe('draft cards', () => {
     expect(services.storage.listCachePaths()).toEqual([]);
   });
 
+  it('makes an open draft the main action of a project without states', async () => {
+    const { app } = await openProject(createVideoDraft);
+
+    await pressButton('Finish video review');
+
+    expect(app.getRoute().name).toBe('VideoReview');
+  });
+
   it('shows three drafts and links to the rest', async () => {
     await openProject((services, projectId) =>
       Array.from({ length: 5 }, () => createVideoDraft(services, projectId))

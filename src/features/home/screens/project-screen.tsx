@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,12 +9,12 @@ import { useAppServices } from '@/db/app-services';
 import type { ProjectDirection } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
 import { CaptureOptions } from '@/features/home/components/capture-options';
+import { FirstStateButton } from '@/features/home/components/first-state-button';
 import { PhotoStackIllustration } from '@/features/home/components/photo-stack-illustration';
 import { ProjectHeader } from '@/features/home/components/project-header';
 import { ProjectOverview } from '@/features/home/components/project-overview';
 import { StateList } from '@/features/home/components/state-list';
 import { StateListHeading } from '@/features/home/components/state-list-heading';
-import { usePhotoCaptureLauncher } from '@/features/home/hooks/use-photo-capture-launcher';
 import { recordOpenedDate } from '@/features/home/opened-date.service';
 import { findProject } from '@/features/projects/project.repository';
 import { VideoDraftCards } from '@/features/recording/components/video-draft-cards';
@@ -35,7 +34,6 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
   const { store } = useAppServices();
   const project = useQuery(findProject, projectId);
   const stateCount = useQuery(countStates, projectId);
-  const openPhotoCapture = usePhotoCaptureLauncher(projectId);
   useRemoveScreenWhen(project === undefined);
   useEffect(() => recordOpenedDate(store, projectId), [store, projectId]);
 
@@ -55,7 +53,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
             onPress={() => navigation.navigate('Guide', { projectId })}
           />
         ) : (
-          <Button label="Take the first photo" icon={Camera} onPress={openPhotoCapture} />
+          <FirstStateButton projectId={projectId} />
         )
       }
     >
