@@ -6,6 +6,7 @@ import { createProject, getButton } from '@tests/e2e/support/user-actions';
 import { addEvenMarkers, dragTimelineTo, importVideo } from '@tests/e2e/video/review-actions';
 import { generateTeardownVideo, type VideoFile } from '@tests/e2e/video/teardown-video';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 /** No element reports that the filmstrip and the row thumbnails are decoded. */
 const DECODE_DELAY_MS = 2500;
@@ -18,16 +19,10 @@ async function captureAfterDecoding(page: Page, name: string) {
 
 /** Blocks frame decoding, so that the task behind `buttonName` stays in progress for the capture. */
 async function captureTask(page: Page, buttonName: string, name: string) {
-  const gate = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    window.createImageBitmap = new Proxy(window.createImageBitmap, {
-      apply: (target, _, args) => promise.then(() => Reflect.apply(target, window, args))
-    });
-    return { open: resolve };
-  });
+  const resumeTask = await suspendTask(page, 'createImageBitmap');
   await getButton(page, buttonName).click();
   await captureScreen(page, `video/${name}`);
-  await gate.evaluate(({ open }) => open());
+  await resumeTask();
 }
 
 async function openReview(page: Page, video: VideoFile) {

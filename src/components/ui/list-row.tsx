@@ -12,6 +12,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   subtitle?: string | null;
   /** Truncates `title` and `subtitle`. By default they wrap without limit. */
   numberOfLines?: number;
+  /** For a `title` that has a fixed width. */
+  maxTitleFontScale?: number;
   leading?: ReactNode;
   /** Non-interactive content inside the pressable area. */
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   subtitle,
   numberOfLines,
+  maxTitleFontScale,
   leading,
   trailing,
   actions,
@@ -42,7 +45,11 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={numberOfLines}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={maxTitleFontScale}
+        >
           {title}
         </Text>
         {subtitle ? (

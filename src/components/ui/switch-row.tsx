@@ -41,6 +41,7 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  maxTitleFontScale?: number;
   className?: string;
 }
 

@@ -22,6 +22,8 @@ import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 /** The cards are not virtualised, and they push the states down the screen. */
 const MAX_VISIBLE_VIDEO_COUNT = 3;
+// Leaves the title room for its longest word at large text sizes.
+const MAX_ACTION_FONT_SCALE = 1.2;
 
 function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -40,7 +42,7 @@ function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }
         className="py-0.5"
         leading={<VideoPoster video={video} className="h-12 w-12" />}
         trailing={
-          <Text variant="bodyStrong" tone="accent">
+          <Text variant="bodyStrong" tone="accent" maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}>
             Resume
           </Text>
         }

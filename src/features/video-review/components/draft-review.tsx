@@ -87,7 +87,10 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
         isScanning={suggestions.scan.isRunning}
         onSuggest={startScan}
       />
-      <View style={isVideoEnlarged ? { flex: 1 } : { height: playerHeightPx }}>
+      <View
+        className="min-h-30 shrink"
+        style={isVideoEnlarged ? { flex: 1 } : { height: playerHeightPx }}
+      >
         <VideoSurface session={session} />
         {(canEnlargeVideo || isVideoEnlarged) && (
           <IconButton
@@ -114,14 +117,16 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
         />
       </SectionHeader>
       {!isVideoEnlarged && (
-        <ReviewList
-          session={session}
-          items={items}
-          editing={editing}
-          suggestions={suggestions}
-          sharpen={draft.sharpen}
-          failedScoringTimesMs={failedScoringTimesMs}
-        />
+        <View className="min-h-24 flex-1">
+          <ReviewList
+            session={session}
+            items={items}
+            editing={editing}
+            suggestions={suggestions}
+            sharpen={draft.sharpen}
+            failedScoringTimesMs={failedScoringTimesMs}
+          />
+        </View>
       )}
       <Sheet
         isOpen={extraction.isRunning}

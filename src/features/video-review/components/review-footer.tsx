@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
@@ -8,9 +8,8 @@ import type { ReviewDraft } from '@/db/schema/video-tables';
 import { updateOpenDraft } from '@/features/video/draft.repository';
 import { formatCount } from '@/lib/text';
 
-/** At this width the label wraps into two lines of one word. */
-const COMPACT_LABEL_WIDTH_PX = 64;
-const SWITCH_WIDTH_PX = 60;
+/** Up to this scale, the compact label wraps into two lines of one word. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ReviewFooterProps {
   draft: ReviewDraft;
@@ -27,16 +26,15 @@ export function ReviewFooter({
   onExtract
 }: ReviewFooterProps): ReactElement {
   const runTransaction = useTransaction();
-  const { fontScale } = useWindowDimensions();
-  const compactWidthPx = COMPACT_LABEL_WIDTH_PX * fontScale + SWITCH_WIDTH_PX;
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
-      <View style={{ width: isCompact ? compactWidthPx : '100%' }}>
+      <View className={isCompact ? 'w-36' : 'w-full'}>
         <SwitchRow
           label="Sharpen frames"
           description={isCompact ? undefined : 'Use the clearest frame near each marker'}
           value={draft.sharpen}
+          maxTitleFontScale={MAX_LABEL_FONT_SCALE}
           className="-mx-3.5 -my-2"
           onChange={sharpen =>
             runTransaction(transaction => updateOpenDraft(transaction, draft.id, { sharpen }))

@@ -5,14 +5,13 @@ import { isQuarterTurn } from '@/lib/rotation';
 
 /** Without the list, the header and the controls occupy about this much at the default text size. */
 const CONTROLS_HEIGHT_PX = 370;
-const MIN_LIST_HEIGHT_PX = 96;
-const MIN_PLAYER_HEIGHT_PX = 120;
 const MAX_PLAYER_HEIGHT_FRACTION = 0.38;
 const NARROW_VIDEO_FRACTION = 0.7;
 /** Room for three rows and the Sharpen frames switch. */
 const FULL_LIST_HEIGHT_PX = 250;
 
 interface ReviewLayout {
+  /** The player shrinks below this when the list would have less than its minimum height. */
   playerHeightPx: number;
   canEnlargeVideo: boolean;
   /** True when the footer must shrink to one row to leave room for the list. */
@@ -23,19 +22,13 @@ export function useReviewLayout({ source, timeline }: VideoSession): ReviewLayou
   const { width, height, fontScale } = useWindowDimensions();
   const [{ aspectRatio }] = timeline.segments;
   const videoAspectRatio = isQuarterTurn(source.rotationDegrees) ? 1 / aspectRatio : aspectRatio;
-  const availableHeightPx = height - CONTROLS_HEIGHT_PX;
-  const playerHeightPx = Math.max(
-    MIN_PLAYER_HEIGHT_PX,
-    Math.min(
-      width / videoAspectRatio,
-      height * MAX_PLAYER_HEIGHT_FRACTION,
-      availableHeightPx - MIN_LIST_HEIGHT_PX * fontScale
-    )
-  );
+  // Larger text needs a taller list.
+  const maxPlayerHeightPx = (height * MAX_PLAYER_HEIGHT_FRACTION) / Math.max(1, fontScale);
+  const playerHeightPx = Math.min(width / videoAspectRatio, maxPlayerHeightPx);
 
   return {
     playerHeightPx,
     canEnlargeVideo: playerHeightPx * videoAspectRatio < width * NARROW_VIDEO_FRACTION,
-    isCompact: availableHeightPx - playerHeightPx < FULL_LIST_HEIGHT_PX * fontScale
+    isCompact: height - CONTROLS_HEIGHT_PX - playerHeightPx < FULL_LIST_HEIGHT_PX * fontScale
   };
 }

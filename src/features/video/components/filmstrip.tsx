@@ -10,7 +10,7 @@ import {
   type TimelineViewport
 } from '@/features/video/timeline-viewport';
 
-const TARGET_TILE_WIDTH_PX = 48;
+const TARGET_TILE_WIDTH_PX = 52;
 
 interface FilmstripProps {
   session: VideoSession;

@@ -19,13 +19,12 @@ const TITLE = 'Watch video';
 
 interface PlaybackProps {
   session: VideoSession;
-  videoSourceId: string;
   startTimeMs: number;
 }
 
-function Playback({ session, videoSourceId, startTimeMs }: PlaybackProps): ReactElement {
-  const { player } = session;
-  const extractedStates = useQuery(getExtractedStates, videoSourceId);
+function Playback({ session, startTimeMs }: PlaybackProps): ReactElement {
+  const { source, player } = session;
+  const extractedStates = useQuery(getExtractedStates, source.id);
   useKeepAwake();
   useLayoutEffect(() => player.seekTo(startTimeMs, 'playing'), [player, startTimeMs]);
 
@@ -69,7 +68,7 @@ export function VideoPlaybackScreen({ route }: ScreenProps<'VideoPlayback'>): Re
 
   return (
     <VideoSessionBoundary videoSourceId={videoSourceId} title={TITLE}>
-      {session => <Playback session={session} videoSourceId={videoSourceId} startTimeMs={timeMs} />}
+      {session => <Playback session={session} startTimeMs={timeMs} />}
     </VideoSessionBoundary>
   );
 }
