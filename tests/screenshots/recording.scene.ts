@@ -11,22 +11,9 @@ import {
 } from '@tests/e2e/support/preview-actions';
 import { createProject, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 const PROJECT_TITLE = 'Kitchen radio';
-
-/** Returns a function that lets the suspended writes continue. */
-async function suspendFileWrites(page: Page) {
-  const resumeHandle = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    const { createWritable } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.createWritable = function (options) {
-      return promise.then(() => createWritable.call(this, options));
-    };
-    return resolve;
-  });
-
-  return () => resumeHandle.evaluate(resumeWrites => resumeWrites());
-}
 
 async function openSourceVideos(page: Page) {
   await getButton(page, 'Project options').click();
@@ -61,7 +48,7 @@ test('record session, drafts and source videos', async ({ page }) => {
   await getButton(page, 'Close').click();
   await captureScreen(page, 'recording/leave-dialog');
 
-  const resumeFileWrites = await suspendFileWrites(page);
+  const resumeFileWrites = await suspendTask(page, 'createWritable');
   await getButton(page, 'Stop and save').click();
   await captureScreen(page, 'recording/saving');
   await resumeFileWrites();
@@ -100,7 +87,7 @@ test('recording and import failures', async ({ page }) => {
   await getButton(page, 'OK').waitFor();
   await captureScreen(page, 'recording/low-storage');
   await getButton(page, 'OK').click();
-  await page.getByLabel(/back$/i).filter({ visible: true }).last().click();
+  await captureScreen(page, 'recording/unsaved');
 
   await getButton(page, 'Record session').click();
   await captureScreen(page, 'recording/no-space');
@@ -112,7 +99,7 @@ test('recording and import failures', async ({ page }) => {
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await captureScreen(page, 'recording/source-videos-empty');
 
-  const resumeFileWrites = await suspendFileWrites(page);
+  const resumeFileWrites = await suspendTask(page, 'createWritable');
   const file = { name: 'Radio teardown.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(2e6) };
   await pickFiles(getButton(page, 'Import video'), file);
   await captureScreen(page, 'recording/importing');
@@ -144,6 +131,4 @@ test('partly unplayable and unsaved recordings', async ({ page }) => {
   await getButton(page, 'Stop').click();
   await getButton(page, 'OK').waitFor();
   await captureScreen(page, 'recording/unsaved-dialog');
-  await getButton(page, 'OK').click();
-  await captureScreen(page, 'recording/unsaved');
 });

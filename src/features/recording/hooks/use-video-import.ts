@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { showMessageDialog } from '@/components/ui/dialog';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { importVideo, UnplayableVideoError } from '@/features/recording/video-import.service';
 import { StorageFullError } from '@/lib/storage-full-error';
@@ -52,6 +52,8 @@ export function useVideoImport(projectId: string): VideoImport {
 
   async function importFile(pickedFile: ExternalFile): Promise<void> {
     const releaseWakeLock = services.keepAwake.acquireWakeLock();
+    // A snackbar would cover the sheet.
+    hideSnackbar();
     setFile(pickedFile);
     const [result] = await Promise.allSettled([importVideo(services, projectId, pickedFile)]);
     setFile(null);
