@@ -31,7 +31,7 @@ function createFixture(options: ProjectOptions = { states: 1 }) {
     return services.printing.documents[0].html;
   }
 
-  return { services, photos, photoUri, printGuide };
+  return { services, project, photos, photoUri, printGuide };
 }
 
 function findImages(html: string) {
@@ -84,6 +84,15 @@ it('draws the markup into the printed photo', async () => {
   // Without the arrow, this corner of the test image is white.
   const [red, green] = image.readPixels(280, 320, { width: 1, height: 1, ...RGBA_FORMAT })!;
   expect(red - green).toBeGreaterThan(100);
+});
+
+it('names the photo of a linked pin that is not on the primary photo', async () => {
+  const { services, project, photos, printGuide } = createFixture({
+    states: [{ slots: ['detail1'], parts: [{ name: 'Screw' }] }]
+  });
+  createMark(services, photos.detail1!.id, { pinNumber: 1, partId: project.states[0].parts[0].id });
+
+  expect(await printGuide()).toContain('Detail 1:');
 });
 
 it('shrinks an incompressible photo until it fits the size limit', async () => {

@@ -1,7 +1,10 @@
+import { PHOTO_SLOTS } from '@/db/schema/enums';
+import type { Markup } from '@/db/schema/state-tables';
 import { MARKUP_COLOR_STYLES } from '@/features/markup/markup-colors';
 import { formatPartLabel } from '@/features/parts/part-label';
 import { html, type Html } from '@/features/print/document/html';
 import type { PrintablePart } from '@/features/print/document/printable-guide';
+import { SLOT_LABELS } from '@/features/states/photo-slots';
 
 export function renderImage(jpegBase64: string | null): Html {
   return jpegBase64 === null
@@ -17,10 +20,17 @@ export function renderContainerLabel(label: string | null): Html | false {
   return label !== null && html`<bdi class="container">${label}</bdi>`;
 }
 
+function renderPin({ color, pinNumber }: Markup): Html {
+  const { fill, text } = MARKUP_COLOR_STYLES[color];
+  return html`<span class="pin" style="background:${fill};color:${text}">${pinNumber}</span>`;
+}
+
+/** Each photo numbers its pins from 1, so pins that are not on the primary photo name theirs. */
 export function renderPins({ pins }: PrintablePart): Html[] {
-  return pins.map(({ color, pinNumber }) => {
-    const { fill, text } = MARKUP_COLOR_STYLES[color];
-    return html`<span class="pin" style="background:${fill};color:${text}">${pinNumber}</span>`;
+  return PHOTO_SLOTS.flatMap(slot => {
+    const badges = pins.filter(pin => pin.slot === slot).map(renderPin);
+    const slotLabel = html`<span class="pin-slot muted">${SLOT_LABELS[slot]}:</span>`;
+    return slot === 'primary' || badges.length === 0 ? badges : [slotLabel, ...badges];
   });
 }
 
@@ -29,5 +39,5 @@ export function renderPartLabel(part: PrintablePart): Html {
 }
 
 export function renderPartNote({ note }: PrintablePart): Html | false {
-  return note !== null && html`<p class="muted" dir="auto">${note}</p>`;
+  return note !== null && html`<p class="note muted" dir="auto">${note}</p>`;
 }

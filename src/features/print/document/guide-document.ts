@@ -23,7 +23,7 @@ function renderCover(guide: PrintableGuide): Html {
     <p class="overline">${summary}</p>
     <h1 dir="auto">${project.title}</h1>
     ${renderImage(coverJpegBase64)} ${renderNote(project.description)}
-    <p class="note muted">
+    <p class="disclaimer muted">
       A personal record made with Putback. It is not repair or safety advice.
     </p>
   </section>`;

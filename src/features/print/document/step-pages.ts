@@ -44,7 +44,7 @@ function renderStep({ project, settings, stepCount }: PrintableGuide, step: Prin
     </header>
     ${renderFigure(primaryPhoto)}
     <div class="step-parts">${step.parts.length > 0 && partTable}</div>
-    ${renderNote(step.changeNote)}
+    ${step.changeNote !== null && html`<p class="overline">Note</p>`} ${renderNote(step.changeNote)}
     <div class="other-photos">${otherPhotos.map(renderFigure)}</div>
   </article>`;
 }
