@@ -110,6 +110,16 @@ it('turns the marks with a rotated photo', async () => {
   expect(getMarks(database, photoId)).toMatchObject([{ x1: 1, y1: 0, x2: 0.75, y2: 0.5 }]);
 });
 
+it('stays open while a rotation is being saved', async () => {
+  const { app, services } = await openStateEditor();
+  jest.spyOn(services.images, 'decodeImage').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Rotate');
+
+  await app.goBack();
+
+  expect(app.getRoute().name).toBe('StateEditor');
+});
+
 it('swaps a detail photo with the primary photo', async () => {
   const { services, state } = await openStateEditor([{ slots: ['detail1'] }]);
   await pressControl('tab', 'Detail 1');

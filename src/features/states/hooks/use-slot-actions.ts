@@ -17,6 +17,7 @@ import { rotatePhotoClockwise, saveSlotPhoto } from '@/features/states/state-pho
 import type { StateWithoutText } from '@/features/states/state.repository';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 
 export interface SlotActions {
   /** Asks for the source of a photo, which fills `slot` or replaces the photo in it. */
@@ -100,6 +101,10 @@ export function useSlotActions(
 
   const rotation = useAsyncAction((photo: Photo) => rotatePhotoClockwise(services, photo));
 
+  const isWriting = rotation.isRunning || fileImport.isRunning;
+  // An export that started meanwhile would report the replaced file as missing.
+  useDeferRemovalWhile(isWriting);
+
   function addDetailPhoto(): void {
     const slot = findEmptyDetailSlot(state);
     if (slot === undefined) {
@@ -115,6 +120,6 @@ export function useSlotActions(
     addDetailPhoto,
     removePhoto: removal.run,
     rotatePhoto: rotation.run,
-    isWriting: rotation.isRunning || fileImport.isRunning
+    isWriting
   };
 }
