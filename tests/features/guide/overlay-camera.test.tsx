@@ -93,7 +93,7 @@ describe('the target photo', () => {
 
     await pressButton('Turn photo');
 
-    expect(screen.getByTestId('overlay-target')).toHaveStyle({
+    expect(screen.getByTestId('rotated-view')).toHaveStyle({
       width: 520,
       height: 390,
       transform: [{ rotate: '90deg' }]

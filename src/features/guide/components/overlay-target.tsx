@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { RotatedView } from '@/components/ui/rotated-view';
 import type { Photo } from '@/db/schema/project-tables';
 import { PhotoView } from '@/features/markup/components/photo-view';
-import type { Size } from '@/lib/image-size';
+import type { RotationDegrees } from '@/lib/rotation';
 import { useReduceMotion } from '@/theme/use-reduce-motion';
 
 // WCAG allows at most three flashes a second.
@@ -14,8 +15,7 @@ const REDUCED_MOTION_BLINK_INTERVAL_MS = 1500;
 interface OverlayTargetProps {
   photo: Photo;
   opacity: SharedValue<number>;
-  /** Clockwise. */
-  quarterTurnCount: number;
+  rotationDegrees: RotationDegrees;
   /** Alternates between the opaque photo and the live view, in place of `opacity`. */
   isBlinking: boolean;
   isMarkupVisible: boolean;
@@ -26,16 +26,13 @@ interface OverlayTargetProps {
 export function OverlayTarget({
   photo,
   opacity,
-  quarterTurnCount,
+  rotationDegrees,
   isBlinking,
   isMarkupVisible,
   onLoadError
 }: OverlayTargetProps): ReactElement {
   const intervalMs = useReduceMotion() ? REDUCED_MOTION_BLINK_INTERVAL_MS : BLINK_INTERVAL_MS;
   const [blinkOpacity, setBlinkOpacity] = useState(1);
-  const [{ width, height }, setViewfinderSize] = useState<Size>({ width: 0, height: 0 });
-  const size = quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
-  const transform = [{ rotate: `${quarterTurnCount * 90}deg` }];
 
   useEffect(() => {
     if (isBlinking) {
@@ -50,11 +47,8 @@ export function OverlayTarget({
   });
 
   return (
-    <View
-      className="absolute inset-0 items-center justify-center"
-      onLayout={event => setViewfinderSize(event.nativeEvent.layout)}
-    >
-      <Animated.View testID="overlay-target" style={[size, { transform }, opacityStyle]}>
+    <Animated.View testID="overlay-target" style={[StyleSheet.absoluteFill, opacityStyle]}>
+      <RotatedView rotationDegrees={rotationDegrees}>
         <PhotoView
           photo={photo}
           label="Target photo"
@@ -62,7 +56,7 @@ export function OverlayTarget({
           className="flex-1"
           onLoadError={onLoadError}
         />
-      </Animated.View>
-    </View>
+      </RotatedView>
+    </Animated.View>
   );
 }

@@ -24,8 +24,11 @@ import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-b
 import { UnavailablePhoto } from '@/features/markup/components/unavailable-photo';
 import { getPreference } from '@/features/preferences/preferences';
 import { getStatePhotos } from '@/features/states/state.repository';
+import type { RotationDegrees } from '@/lib/rotation';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+
+const NEXT_ROTATION_DEGREES = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
 export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): ReactElement {
   const { stateId, slot, stepNumber } = route.params;
@@ -35,7 +38,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
   const photos = useQuery(getStatePhotos, stateId);
   const photo = photos[slot];
   const opacity = useSharedValue(getPreference(keyValueStorage, 'overlayOpacity'));
-  const [quarterTurnCount, setQuarterTurnCount] = useState(0);
+  const [rotationDegrees, setRotationDegrees] = useState<RotationDegrees>(0);
   const [isBlinking, setIsBlinking] = useState(false);
   const [isMarkupVisible, setIsMarkupVisible] = useState(true);
   const [unreadablePath, setUnreadablePath] = useState<string>();
@@ -83,7 +86,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
           label="Turn photo"
           icon={RotateCw}
           disabled={!isReady}
-          onPress={() => setQuarterTurnCount((quarterTurnCount + 1) % 4)}
+          onPress={() => setRotationDegrees(NEXT_ROTATION_DEGREES[rotationDegrees])}
         />
       </ScreenHeader>
       <CameraScreen camera={camera} mode="picture" controls={controls}>
@@ -91,7 +94,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
           <OverlayTarget
             photo={photo}
             opacity={opacity}
-            quarterTurnCount={quarterTurnCount}
+            rotationDegrees={rotationDegrees}
             isBlinking={isBlinking}
             isMarkupVisible={isMarkupVisible}
             onLoadError={() => setUnreadablePath(photo.path)}
