@@ -114,6 +114,10 @@ export default defineConfig([
     files: ['src/**'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // React Compiler skips a component or hook that has any of these, without an error.
+      'react-hooks/invariant': 'error',
+      'react-hooks/todo': 'error',
+      'react-hooks/unsupported-syntax': 'error',
       'no-restricted-globals': ['error', 'Buffer', ...BROWSER_AND_NETWORK_GLOBALS],
       'no-restricted-properties': [
         'error',

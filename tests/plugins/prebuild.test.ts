@@ -129,6 +129,10 @@ describe('iOS', () => {
     );
   });
 
+  it('keeps the debug tables out of the release bytecode', () => {
+    expect(readText('ios/Putback.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = ');
+  });
+
   it('hides Documents from the Files app', () => {
     expect(readPlist('Info.plist').UIFileSharingEnabled).toBeUndefined();
   });
