@@ -8,7 +8,7 @@ const MAX_BASE_NAME_BYTES = 240;
 const FALLBACK_BASE_NAME = 'Project';
 
 /** Returns `title` as a file name that is valid on every common file system. */
-export function createSafeFileName(title: string, extension: string): string {
+export function createSafeFileName(title: string, extension: string, suffix = ''): string {
   const characters = Array.from(replaceInvalidCharacters(title.replace(UNSAFE_CHARACTERS, ' ')));
   while (new TextEncoder().encode(characters.join('')).length > MAX_BASE_NAME_BYTES) {
     characters.pop();
@@ -20,5 +20,5 @@ export function createSafeFileName(title: string, extension: string): string {
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+|[. ]+$/g, '')
     .replace(WINDOWS_DEVICE_NAME, '$1_');
-  return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
+  return `${baseName || FALLBACK_BASE_NAME}${suffix}.${extension}`;
 }

@@ -1,4 +1,3 @@
-import { createSafeFileName } from '@/lib/file-name';
 import { discardCacheFile } from '@/platform/file-locations';
 import type { FileService } from '@/platform/services/files';
 
@@ -9,9 +8,9 @@ function getExportDirectoryUri(files: FileService): string {
   return `${files.cacheDirectoryUri}exports/`;
 }
 
-/** Returns the cache URI from which to share a file named after `title`. */
-export function getExportUri(files: FileService, title: string, extension: string): string {
-  return getExportDirectoryUri(files) + encodeURIComponent(createSafeFileName(title, extension));
+/** Returns the cache URI from which to share the file `fileName`. */
+export function getExportUri(files: FileService, fileName: string): string {
+  return getExportDirectoryUri(files) + encodeURIComponent(fileName);
 }
 
 export async function deleteExpiredExports({ files }: { files: FileService }): Promise<void> {

@@ -16,11 +16,11 @@ import {
   type StepRange
 } from '@/features/print/print-settings';
 import { renderPrintedPhoto } from '@/features/print/printed-photo.service';
+import { getProjectExportUri } from '@/features/projects/project-export-uri';
 import { findCoverPhoto } from '@/features/projects/project-cover.repository';
 import { countStates } from '@/features/states/state-order.repository';
 import { findStateAtPosition, getStatePhotos } from '@/features/states/state.repository';
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
-import { getExportUri } from '@/platform/export-cache';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
 import type { Database } from '@/platform/services/database';
 
@@ -96,7 +96,8 @@ export function createGuidePdf(
     const html = await createGuideHtml(services, project, settings, taskOptions);
     const pageSize = PAPER_SIZES[settings.paperName];
     const pdfUri = await printing.createPdf({ html, ...pageSize, marginPt: PAGE_MARGIN_PT });
-    const exportUri = getExportUri(files, getPdfName(store.database, project, settings), 'pdf');
+    const name = getPdfName(store.database, project, settings);
+    const exportUri = getProjectExportUri(services, project, 'pdf', name);
     await files.moveFile(pdfUri, exportUri);
     return exportUri;
   });

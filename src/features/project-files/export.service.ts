@@ -12,9 +12,9 @@ import {
   PROJECT_FILE_EXTENSION
 } from '@/features/project-files/project-file-format';
 import { createZipWriter, type ZipWriter } from '@/features/project-files/zip/zip-writer';
+import { getProjectExportUri } from '@/features/projects/project-export-uri';
 import { markProjectExported } from '@/features/projects/project.repository';
 import type { TaskOptions } from '@/lib/long-task';
-import { getExportUri } from '@/platform/export-cache';
 import {
   createTemporaryUri,
   discardCacheFile,
@@ -81,7 +81,7 @@ export async function exportProject(
   const { files, store } = services;
   const { project } = plan.manifest;
   const temporaryUri = createTemporaryUri(services, PROJECT_FILE_EXTENSION);
-  const exportUri = getExportUri(files, project.title, PROJECT_FILE_EXTENSION);
+  const exportUri = getProjectExportUri(services, project, PROJECT_FILE_EXTENSION);
 
   async function writeArchive(): Promise<void> {
     const output = await files.openWriter(temporaryUri);
