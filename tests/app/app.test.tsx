@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import * as stateList from '@/features/home/state-list.repository';
 import { createGuide } from '@tests/features/guide/guide-fixture';
+import { createTestServices } from '@tests/support/create-test-services';
 import { renderApp } from '@tests/support/render-app';
 import { listMediaPaths } from '@tests/support/storage-consistency';
 import { advanceTime, pressButton } from '@tests/support/user-actions';
@@ -24,6 +25,19 @@ describe('when the database fails to open', () => {
     expect(
       screen.getByRole('heading', { name: 'Your projects could not be opened' })
     ).toBeOnTheScreen();
+  });
+
+  it('names full storage as the cause of a failed migration', async () => {
+    const services = createTestServices();
+    services.storage.addCallListener(({ operation }) => {
+      if (operation === 'commit') {
+        throw new Error('database or disk is full');
+      }
+    });
+
+    await renderApp(services);
+
+    expect(screen.getByRole('heading', { name: 'Not enough storage' })).toBeOnTheScreen();
   });
 
   it('opens the projects with all their files after Retry', async () => {
