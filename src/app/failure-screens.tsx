@@ -41,7 +41,7 @@ export function RenderFailureScreen({ resetErrorBoundary }: FallbackProps): Reac
     >
       <ErrorView
         title="Something went wrong"
-        message="Putback could not show this screen. Your projects and photos are safe."
+        message="Putback could not show this screen. Nothing was deleted. If it happens again, close Putback and open it again."
       />
     </Screen>
   );
