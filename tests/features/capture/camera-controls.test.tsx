@@ -54,6 +54,20 @@ it('inserts consecutive shots in order from insertPosition', async () => {
   expect(getStoredStates(services)).toMatchObject([states[0], { id: firstShotId }, {}, states[1]]);
 });
 
+it('keeps the insertion point when a later state is deleted in the editor', async () => {
+  const states = [{ changeNote: 'A' }, { changeNote: 'B' }, { changeNote: 'C' }];
+  const { services } = await openCamera({ states, insertPosition: 1 });
+  await pressButton('Edit state 1');
+  await pressButton('Next state');
+  await pressButton('State options');
+  await pressControl('menuitem', 'Delete state');
+  await pressButton('Delete state');
+
+  await pressButton('Shutter');
+
+  expect(getStoredStates(services).map(state => state.changeNote)).toEqual(['A', null, 'C']);
+});
+
 describe('timer', () => {
   async function startCountdown() {
     const camera = await openCamera();

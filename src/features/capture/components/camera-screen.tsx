@@ -53,7 +53,7 @@ export function CameraScreen({ controls, ...options }: CameraScreenProps): React
           <View
             className={mergeClassNames(
               'bg-background absolute inset-0',
-              isPanelTranslucent && 'opacity-80'
+              isPanelTranslucent && 'opacity-90'
             )}
           />
           <View className="max-w-content w-full self-center px-4">{controls}</View>

@@ -7,6 +7,7 @@ import { commitDeletion } from '@/db/file-transactions';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import { useQuery } from '@/db/use-query';
+import { createInsertionPoint } from '@/features/capture/insertion-point.repository';
 import type { ShotDestination } from '@/features/capture/pending-shot.service';
 import {
   deleteShot,
@@ -17,7 +18,6 @@ import {
 } from '@/features/capture/shot.repository';
 import { resolveMergeConflict, resolveSlotConflict } from '@/features/states/slot-conflict';
 import type { MergeRecord } from '@/features/states/state-merge.repository';
-import { countStates } from '@/features/states/state-order.repository';
 import { getState } from '@/features/states/state.repository';
 
 export interface CaptureSession {
@@ -46,9 +46,10 @@ async function resolveTargetSlot(
 export function useCaptureSession(projectId: string, insertPosition?: number): CaptureSession {
   const services = useAppServices();
   const { database } = services.store;
-  const [followingStateCount] = useState(() =>
-    insertPosition === undefined ? 0 : countStates(database, projectId) - insertPosition
+  const [insertionPoint] = useState(() =>
+    createInsertionPoint(database, projectId, insertPosition)
   );
+  const followingStateCount = useQuery(insertionPoint.countFollowingStates);
   const [savedShot, setSavedShot] = useState<{ photoId?: string; mergeRecord?: MergeRecord }>({});
   const latestState = useQuery(findLatestState, projectId, followingStateCount);
   const latestShot = useQuery(findShot, projectId, followingStateCount, savedShot.photoId);
