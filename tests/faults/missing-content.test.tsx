@@ -36,6 +36,14 @@ describe('a photo that cannot be decoded', () => {
     }
   );
 
+  it('cannot be rotated', async () => {
+    const { services, state } = await openStateEditor();
+
+    failPhotoLoad(services, state.primaryPhotoId);
+
+    expect(screen.getByRole('button', { name: 'Rotate' })).toBeDisabled();
+  });
+
   it('can be removed from the guide step that shows it', async () => {
     const { services, projectId, states } = createGuide({
       states: [{ slots: ['tray'] }],

@@ -7,8 +7,7 @@ import {
   movePartsToPreviousState
 } from '@/features/states/part-move.repository';
 import { createMark, createProject, type StateOptions } from '@tests/support/factories';
-
-import { createProjectFixture, getStoredStates } from './state-fixtures';
+import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
 
 const STATES: StateOptions[] = [
   { changeNote: 'Closed', containerLabel: 'Bag A', parts: [{ name: 'Foot' }] },

@@ -39,7 +39,7 @@ export function SlotStrip({ photos, selectedSlot, onSelect, onAdd }: SlotStripPr
           >
             <View
               className={mergeClassNames(
-                'h-15 w-full items-center justify-center rounded-md',
+                'aspect-4/3 w-full items-center justify-center rounded-md',
                 // The padding separates the border from a photo of a similar color.
                 isSelected && 'border-accent border-2 p-0.5',
                 !photo && 'border-muted-foreground border border-dashed'

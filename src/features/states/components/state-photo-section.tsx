@@ -20,7 +20,7 @@ import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { getStatePhotos, type StateWithoutText } from '@/features/states/state.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const TOOL_CLASS_NAME = 'min-h-14 flex-auto gap-0.5 self-stretch rounded-none border-0 px-0 py-2';
+const TOOL_CLASS_NAME = 'min-h-14 flex-auto gap-0.5 self-stretch rounded-none border-0 px-1.5 py-2';
 const MIN_PHOTO_HEIGHT_PX = 220;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
 const GUTTER_WIDTH_PX = 16;
@@ -38,6 +38,7 @@ export function StatePhotoSection({
   const windowSize = useWindowDimensions();
   const photos = useQuery(getStatePhotos, state.id);
   const [requestedSlot, setRequestedSlot] = useState(initialSlot);
+  const [unreadablePath, setUnreadablePath] = useState<string>();
   const actions = useSlotActions(state, setRequestedSlot);
   const slot = photos[requestedSlot] ? requestedSlot : 'primary';
   const photo = photos[slot];
@@ -61,6 +62,7 @@ export function StatePhotoSection({
             photo={photo}
             label={`View ${SLOT_LABELS[slot].toLowerCase()} photo`}
             className="flex-1"
+            onLoadError={() => setUnreadablePath(photo.path)}
             onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
           />
           <Button
@@ -74,11 +76,12 @@ export function StatePhotoSection({
           />
         </View>
         <Divider />
-        <View className="flex-row items-center">
+        <View className="flex-row flex-wrap items-center justify-end">
           <TileButton
             {...toolProps}
             icon={RotateCw}
             label="Rotate"
+            disabled={actions.isWriting || unreadablePath === photo.path}
             onPress={() => actions.rotatePhoto(photo)}
           />
           <TileButton
