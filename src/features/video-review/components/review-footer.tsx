@@ -34,7 +34,7 @@ export function ReviewFooter({
           label="Sharpen frames"
           description={isCompact ? undefined : 'Use the clearest frame near each marker'}
           value={draft.sharpen}
-          maxTitleFontScale={MAX_LABEL_FONT_SCALE}
+          maxTitleFontScale={isCompact ? MAX_LABEL_FONT_SCALE : undefined}
           className="-mx-3.5 -my-2"
           onChange={sharpen =>
             runTransaction(transaction => updateOpenDraft(transaction, draft.id, { sharpen }))
