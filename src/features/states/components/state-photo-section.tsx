@@ -52,6 +52,7 @@ export function StatePhotoSection({
     ((windowSize.width - 2 * GUTTER_WIDTH_PX) * photos.primary.height) / photos.primary.width;
   const maxHeight = windowSize.height * MAX_PHOTO_HEIGHT_FRACTION;
   const height = Math.max(MIN_PHOTO_HEIGHT_PX, Math.min(naturalHeight, maxHeight));
+  const isReadable = unreadablePath !== photo.path;
   const toolProps = { className: TOOL_CLASS_NAME, disabled: actions.isWriting };
 
   return (
@@ -71,7 +72,7 @@ export function StatePhotoSection({
             variant="secondary"
             size="small"
             disabled={actions.isWriting}
-            className="absolute right-2 bottom-2 px-3"
+            className={isReadable ? 'absolute right-2 bottom-2 px-3' : 'm-2 self-end px-3'}
             onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
           />
         </View>
@@ -81,7 +82,7 @@ export function StatePhotoSection({
             {...toolProps}
             icon={RotateCw}
             label="Rotate"
-            disabled={actions.isWriting || unreadablePath === photo.path}
+            disabled={actions.isWriting || !isReadable}
             onPress={() => actions.rotatePhoto(photo)}
           />
           <TileButton
