@@ -1,5 +1,8 @@
+import { intersection } from 'es-toolkit/array';
+
 import type { AppServices } from '@/db/app-services';
 import { deletePendingFiles } from '@/db/file-transactions';
+import { getPendingPaths } from '@/db/pending-deletions';
 import { restoreStorageReserve } from '@/db/storage-reserve';
 import { deleteTemporaryFiles } from '@/platform/file-locations';
 
@@ -8,7 +11,11 @@ import { deleteTemporaryFiles } from '@/platform/file-locations';
  * document directory: after the loss of the database, that would delete every photo.
  */
 export async function runStartupCleanup(services: AppServices): Promise<void> {
-  await deletePendingFiles(services, () => services.store.pendingPathsAtLaunch);
-  await deleteTemporaryFiles(services.files, services.store.openedAtMs);
-  await restoreStorageReserve(services.files);
+  const { store, files } = services;
+  // A write from before an Android activity restart may have committed since the launch.
+  await deletePendingFiles(services, () =>
+    intersection(store.pendingPathsAtLaunch, getPendingPaths(store.database))
+  );
+  await deleteTemporaryFiles(files, store.openedAtMs);
+  await restoreStorageReserve(files);
 }

@@ -6,6 +6,10 @@ export function resolveDocumentUri(files: FileService, path: string): string {
   return files.documentDirectoryUri + path;
 }
 
+export function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf('/') + 1);
+}
+
 /** Never rejects: the system reclaims a cache file that cannot be deleted now. */
 export async function discardCacheFile(files: FileService, uri: string): Promise<void> {
   await Promise.allSettled([files.deleteFile(uri)]);
@@ -38,7 +42,7 @@ export async function deleteTemporaryFiles(
   createdBeforeMs: number
 ): Promise<void> {
   for (const { uri } of await files.listFiles(getTemporaryDirectoryUri(files))) {
-    const createdAtMs = Number.parseInt(uri.slice(uri.lastIndexOf('/') + 1), 10);
+    const createdAtMs = Number.parseInt(getFileName(uri), 10);
     if (createdAtMs < createdBeforeMs) {
       await discardCacheFile(files, uri);
     }

@@ -93,6 +93,20 @@ describe('runStartupCleanup', () => {
     expect(listMediaPaths(services)).toEqual([PATH]);
   });
 
+  it('keeps the file of an earlier write that committed after the launch', async () => {
+    const services = createTestAppServices();
+    let restartedServices = services;
+    await commitFile(services, {
+      async afterWrite() {
+        restartedServices = createTestAppServices(services);
+      }
+    });
+
+    await runStartupCleanup(restartedServices);
+
+    expect(listMediaPaths(services)).toEqual([PATH]);
+  });
+
   it('deletes no photo after the database is lost', async () => {
     const { services } = createProjectFixture(2);
     const expectedPaths = listMediaPaths(services);

@@ -43,7 +43,8 @@ export function expectUnchangedFiles(services: TestAppServices, initialServices:
 
 /**
  * Asserts that after `fault` at any call, the rows are those that a run without a fault has between
- * two transactions, that they match the stored files, and that the operation reported the truth.
+ * two transactions, that they match the stored files, and that the operation resolved only if
+ * every transaction committed.
  */
 export async function expectAtomicity(
   device: PopulatedDevice,

@@ -41,7 +41,7 @@ it('turns a photo and its marks once when two rotations overlap', async () => {
   expect(getMarks(database, photo.id)).toMatchObject([{ x1: 1, y1: 0 }]);
 });
 
-it('leaves a part that moved on after a merge in place when the merge is undone', () => {
+it('does not move back a part that changed state after the merge when the merge is undone', () => {
   const { services, runTransaction, projectId, states } = createProjectFixture([
     {},
     {},

@@ -1,7 +1,15 @@
 import { runStartupTasks } from '@/app/use-startup-tasks';
-import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
+import { runStartupCleanup } from '@/db/startup-cleanup';
+import {
+  deletePendingShots,
+  savePendingShot,
+  storePendingShot
+} from '@/features/capture/pending-shot.service';
 import { findPhoto } from '@/features/photos/photo.repository';
-import type { TestAppServices } from '@tests/support/create-test-app-services';
+import {
+  createTestAppServices,
+  type TestAppServices
+} from '@tests/support/create-test-app-services';
 import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
 import { failCalls } from '@tests/support/fail-calls';
 import { createProjectFixture, getStoredStates } from '@tests/support/project-fixture';
@@ -97,4 +105,36 @@ it('keeps a shot after the database is lost', async () => {
   const nextServices = await launchServices(createTestServices({ storage: services.storage }));
 
   expect(listMediaPaths(nextServices)).toContain(shot.path);
+});
+
+it('saves a shot whose write an activity restart interrupted', async () => {
+  const { services, takeShot } = createSession();
+  const shot = await takeShot();
+  const { computeSha256 } = services.crypto;
+  jest.spyOn(services.crypto, 'computeSha256').mockImplementationOnce(async bytes => {
+    await runStartupCleanup(createTestAppServices(services));
+    return computeSha256(bytes);
+  });
+  await expect(savePendingShot(services, shot)).rejects.toThrow('still pending');
+
+  await runStartupTasks(createTestAppServices(services));
+
+  expect(listPhotoWidths(services)).toEqual([48, 10, 48]);
+});
+
+it('deletes only the shots of the deleted project', async () => {
+  const { services, takeShot } = createSession();
+  const shot = await takeShot();
+  const destination = { projectId: 'other', followingStateCount: 0 };
+  const otherShot = await storePendingShot(
+    services,
+    await services.camera.takePicture(),
+    destination
+  );
+
+  await deletePendingShots(services.files, shot.projectId);
+
+  expect(listMediaPaths(services).filter(path => path.startsWith('pending'))).toEqual([
+    otherShot.path
+  ]);
 });

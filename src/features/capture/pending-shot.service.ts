@@ -1,8 +1,10 @@
 import type { AppServices } from '@/db/app-services';
+import { InterruptedWriteError } from '@/db/file-transactions';
 import { getPendingPaths } from '@/db/pending-deletions';
 import { findProject } from '@/features/projects/project.repository';
 import { createStateFromPhoto } from '@/features/states/state-photo.service';
-import { resolveDocumentUri, storeCacheFile } from '@/platform/file-locations';
+import { getFileName, resolveDocumentUri, storeCacheFile } from '@/platform/file-locations';
+import type { FileService } from '@/platform/services/files';
 
 // Encoding a photo takes seconds, and shots can queue up. A picture waits in this directory, with
 // its destination in its name, so that the next launch can save it after a kill.
@@ -43,6 +45,20 @@ export async function storePendingShot(
   return shot;
 }
 
+async function listPendingShots(files: FileService): Promise<PendingShot[]> {
+  const shotFiles = await files.listFiles(resolveDocumentUri(files, PENDING_SHOT_DIRECTORY));
+  return shotFiles
+    .map(({ uri }) => getFileName(uri))
+    .sort()
+    .map(parseFileName);
+}
+
+async function deleteShotFiles(files: FileService, shots: PendingShot[]): Promise<void> {
+  await Promise.allSettled(
+    shots.map(shot => files.deleteFile(resolveDocumentUri(files, shot.path)))
+  );
+}
+
 function commitPendingShot(
   services: AppServices,
   { path, projectId, followingStateCount }: PendingShot
@@ -57,11 +73,13 @@ function commitPendingShot(
 
 /** Saves `shot` as a new state and returns the state's id. A failure deletes the shot. */
 export async function savePendingShot(services: AppServices, shot: PendingShot): Promise<string> {
-  const { files } = services;
   try {
     return await commitPendingShot(services, shot);
   } catch (error) {
-    await Promise.allSettled([files.deleteFile(resolveDocumentUri(files, shot.path))]);
+    // After an interruption, the restarted app recovers the shot.
+    if (!(error instanceof InterruptedWriteError)) {
+      await deleteShotFiles(services.files, [shot]);
+    }
     throw error;
   }
 }
@@ -69,14 +87,21 @@ export async function savePendingShot(services: AppServices, shot: PendingShot):
 /** Saves the shots of earlier launches in captured order. A shot that fails stays pending. */
 export async function recoverPendingShots(services: AppServices): Promise<void> {
   const { files, store } = services;
-  const shotFiles = await files.listFiles(resolveDocumentUri(files, PENDING_SHOT_DIRECTORY));
-  const fileNames = shotFiles.map(({ uri }) => uri.slice(uri.lastIndexOf('/') + 1));
 
-  for (const shot of fileNames.sort().map(parseFileName)) {
+  for (const shot of await listPendingShots(files)) {
     const isFromEarlierLaunch = shot.takenAtMs <= store.openedAtMs;
     const isCommitted = getPendingPaths(store.database, 'obsolete').includes(shot.path);
     if (isFromEarlierLaunch && !isCommitted && findProject(store.database, shot.projectId)) {
       await Promise.allSettled([commitPendingShot(services, shot)]);
     }
   }
+}
+
+/** Deletes the shots of a deleted project that no launch could save. */
+export async function deletePendingShots(files: FileService, projectId: string): Promise<void> {
+  const shots = await listPendingShots(files);
+  await deleteShotFiles(
+    files,
+    shots.filter(shot => shot.projectId === projectId)
+  );
 }

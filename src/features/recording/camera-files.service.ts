@@ -8,7 +8,7 @@ import {
   markSegmentUnplayable,
   updateSegmentFile
 } from '@/features/video/segment.repository';
-import { resolveDocumentUri } from '@/platform/file-locations';
+import { getFileName, resolveDocumentUri } from '@/platform/file-locations';
 import type { CameraService } from '@/platform/services/camera';
 import type { FileInfo } from '@/platform/services/files';
 
@@ -24,10 +24,6 @@ export function getCameraMutex({ camera }: AppServices): Mutex {
   const mutex = cameraMutexes.get(camera) ?? new Mutex();
   cameraMutexes.set(camera, mutex);
   return mutex;
-}
-
-function getFileName(uri: string): string {
-  return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
 /** Returns the path of the camera's file at `uri`, relative to the cache directory. */

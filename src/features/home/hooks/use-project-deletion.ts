@@ -4,6 +4,7 @@ import { showProgressSnackbar, showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import { commitDeletion } from '@/db/file-transactions';
 import type { Project } from '@/db/schema/project-tables';
+import { deletePendingShots } from '@/features/capture/pending-shot.service';
 import { deleteProject } from '@/features/projects/project.repository';
 import { runWithCameraVideoCleanup } from '@/features/recording/recording-deletion.service';
 import type { TaskProgress } from '@/lib/long-task';
@@ -36,6 +37,7 @@ export function useProjectDeletion(): (project: Pick<Project, 'id' | 'title'>) =
           onProgress: showDeletionProgress
         })
       );
+      await deletePendingShots(services.files, id);
       showSnackbar('Project deleted');
     } catch (error) {
       reportError(error);
