@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
 
+import { useDeletion } from '@/components/hooks/use-deletion';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
@@ -24,6 +25,7 @@ import { clearInvalidPinLinks } from '@/features/states/slot.repository';
 export function PartList({ stateId }: { stateId: string }): ReactElement {
   const { crypto } = useAppServices();
   const runTransaction = useTransaction();
+  const runDeletion = useDeletion();
   const storedParts = useQuery(getParts, stateId);
   const pins = useQuery(getLinkedPins, stateId);
   const [requestedPartId, setRequestedPartId] = useState<string>();
@@ -51,14 +53,17 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
     });
   }
 
-  function removePart(partId: string): void {
-    const { result: deletedPart } = runTransaction(transaction => deletePart(transaction, partId));
-    setRequestedPartId(undefined);
+  function offerUndo(deletedPart: DeletedPart | undefined): void {
     if (deletedPart) {
       const action = { label: 'Undo', onPress: () => undoDeletion(deletedPart) };
       setUndoAction(action);
       showSnackbar(`${deletedPart.part.name} deleted`, action);
     }
+  }
+
+  function removePart(partId: string): void {
+    setRequestedPartId(undefined);
+    runDeletion(transaction => deletePart(transaction, partId), offerUndo);
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useDeletion } from '@/components/hooks/use-deletion';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { announceMessage } from '@/components/ui/announcement';
 import { showSnackbar } from '@/components/ui/snackbar';
@@ -39,6 +40,7 @@ export function useMarkerEditing(
 ): MarkerEditing {
   const { crypto, haptics } = useAppServices();
   const runTransaction = useTransaction();
+  const runDeletion = useDeletion();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   function showMarkerFrame(marker: TimelineMarker): void {
@@ -93,9 +95,10 @@ export function useMarkerEditing(
   }
 
   function deleteMarkerWithUndo(marker: TimelineMarker): void {
-    if (runTransaction(transaction => deleteMarker(transaction, marker)).isSaved) {
-      offerUndo('Marker deleted', marker);
-    }
+    runDeletion(
+      transaction => deleteMarker(transaction, marker),
+      () => offerUndo('Marker deleted', marker)
+    );
   }
 
   function toggleExactFrame(marker: TimelineMarker): void {
