@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { insertPendingPaths } from '@/db/pending-deletions';
 import { PHOTO_SLOTS } from '@/db/schema/enums';
@@ -8,12 +8,12 @@ import { createPhotoPaths, listPhotoPaths } from '@/features/photos/photo-file.s
 import { insertImportedProject } from '@/features/project-files/import.repository';
 import type { Manifest } from '@/features/project-files/manifest/manifest.schema';
 import { FORMAT_VERSION } from '@/features/project-files/project-file-format';
-import { resolveDocumentUri } from '@/platform/file-locations';
 import {
   createTestAppServices,
   type TestAppServices
 } from '@tests/support/create-test-app-services';
 import { relaunchServices } from '@tests/support/create-test-services';
+import { writePhoto } from '@tests/support/factories';
 import { createTestJpeg } from '@tests/support/test-images';
 
 export const MAIN_PROJECT_TITLE = 'Car restoration';
@@ -30,23 +30,6 @@ export interface DatasetSize {
 }
 
 export type Dataset = ReturnType<typeof createDataset>;
-
-function writePhoto(services: TestAppServices, content: Uint8Array) {
-  const paths = createPhotoPaths(services.crypto);
-  for (const path of listPhotoPaths(paths)) {
-    services.storage.writeFile(resolveDocumentUri(services.files, path), content);
-  }
-
-  return {
-    id: randomUUID(),
-    ...paths,
-    ...PHOTO_SIZE,
-    sha256: createHash('sha256').update(content).digest('hex'),
-    bytes: content.length,
-    thumbnailBytes: content.length,
-    createdAt: new Date()
-  };
-}
 
 function createStateRows(photoIds: string[], position: number) {
   const [primaryPhotoId, trayPhotoId, ...detailPhotoIds] = photoIds;
@@ -83,7 +66,7 @@ function createStateRows(photoIds: string[], position: number) {
 function insertTeardown(services: TestAppServices, title: string, stateCount: number) {
   const content = createTestJpeg(PHOTO_SIZE);
   const photosByState = range(stateCount).map(() =>
-    PHOTO_SLOTS.map(() => writePhoto(services, content))
+    PHOTO_SLOTS.map(() => ({ ...writePhoto(services, PHOTO_SIZE, content), createdAt: new Date() }))
   );
   const rows = photosByState.map(photos => photos.map(photo => photo.id)).map(createStateRows);
   const manifest: Manifest = {

@@ -39,9 +39,12 @@ export interface ProjectOptions extends Partial<ProjectDetails> {
 
 let photoCount = 0;
 
-function writePhoto(services: TestAppServices, size: Size = { width: 48, height: 64 }) {
-  photoCount += 1;
-  const content = createTestJpeg({ ...size, seed: photoCount });
+/** Writes a photo's files and returns its columns. By default, each photo has different content. */
+export function writePhoto(
+  services: TestAppServices,
+  size: Size = { width: 48, height: 64 },
+  content: Uint8Array = createTestJpeg({ ...size, seed: ++photoCount })
+) {
   const paths = createPhotoPaths(services.crypto);
   for (const path of listPhotoPaths(paths)) {
     services.storage.writeFile(resolveDocumentUri(services.files, path), content);

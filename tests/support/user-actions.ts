@@ -47,3 +47,8 @@ export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await advanceTime(0);
 }
+
+export async function selectMenuItem(menuLabel: string, itemLabel: string) {
+  await pressButton(menuLabel);
+  await pressControl('menuitem', itemLabel);
+}

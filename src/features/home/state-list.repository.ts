@@ -17,7 +17,7 @@ export interface StateSummary extends Pick<
   thumbnailPath: string;
   photoCount: number;
   /** The sum of the parts' quantities. */
-  partCount: number;
+  totalQuantity: number;
 }
 
 export const firstPartName = sql<string | null>`(
@@ -45,7 +45,7 @@ export function getStateSummaries(
         + (${states.detail1PhotoId} is not null)
         + (${states.detail2PhotoId} is not null)
         + (${states.trayPhotoId} is not null)`,
-      partCount: sql<number>`(
+      totalQuantity: sql<number>`(
         select total(${parts.quantity}) from ${parts} where ${parts.stateId} = ${states.id}
       )`
     })
@@ -55,14 +55,4 @@ export function getStateSummaries(
     .orderBy(states.position)
     .limit(rowLimit)
     .all();
-}
-
-export function sumPartQuantities(database: Database, projectId: string): number {
-  const [{ totalQuantity }] = database
-    .select({ totalQuantity: sql<number>`total(${parts.quantity})` })
-    .from(states)
-    .innerJoin(parts, eq(parts.stateId, states.id))
-    .where(eq(states.projectId, projectId))
-    .all();
-  return totalQuantity;
 }

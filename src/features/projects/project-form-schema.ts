@@ -3,15 +3,11 @@ import { z } from 'zod';
 import { PROJECT_DIRECTIONS } from '@/db/schema/enums';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/db/schema/limits';
 
-/** Counts code points, as the schema's CHECK constraints do, so an emoji is one character. */
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(
-      text => Array.from(text).length <= maxLength,
-      `Use ${maxLength.toLocaleString('en')} characters or fewer`
-    );
+    .max(maxLength, `Use ${maxLength.toLocaleString('en')} characters or fewer`);
 }
 
 export const projectFormSchema = z.object({

@@ -30,7 +30,10 @@ export function movePartsToPreviousState(
   updateStateText(transaction, source.id, { changeNote: null, containerLabel: null });
 }
 
-/** Moves the content of each state after position 1 back by one. The state there must be empty. */
+/**
+ * Moves the content of each state after position 1 back by one. The state at position 1 must have
+ * no parts, note or label.
+ */
 function shiftLaterContent(transaction: Transaction, projectId: string): void {
   const source = alias(states, 'source');
   const isTarget = and(eq(states.projectId, projectId), gt(states.position, 0));

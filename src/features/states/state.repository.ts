@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { clamp } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 
+import { insertRows } from '@/db/insert-rows';
 import { PHOTO_SLOTS, type PhotoSlot } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
 import { states, type CapturedState } from '@/db/schema/state-tables';
@@ -98,12 +99,12 @@ export function insertStates(
   const first = clamp(position, 0, stateCount);
   shiftPositions(transaction, projectId, { first, last: stateCount - 1, delta: newStates.length });
   const defaults = { projectId, searchText: '', createdAt: new Date() };
-  for (const [index, newState] of newStates.entries()) {
-    transaction
-      .insert(states)
-      .values({ ...defaults, ...newState, position: first + index })
-      .run();
-  }
+  const rows = newStates.map((state, index) => ({
+    ...defaults,
+    ...state,
+    position: first + index
+  }));
+  insertRows(transaction, states, rows);
   markProjectUpdated(transaction, projectId);
 }
 

@@ -5,7 +5,7 @@ import { markProjectExported } from '@/features/projects/project.repository';
 import { createGuide, type GuideOptions } from '@tests/features/guide/guide-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
-import { pressButton, pressControl } from '@tests/support/user-actions';
+import { pressButton, pressControl, selectMenuItem } from '@tests/support/user-actions';
 
 const THREE_STATES = [{ changeNote: 'Lid' }, { changeNote: 'Battery' }, { changeNote: 'Board' }];
 
@@ -14,11 +14,6 @@ async function openProject(options?: GuideOptions) {
   const app = await renderApp(services);
   await pressButton('Desk radio');
   return { app, projectId, states };
-}
-
-async function selectMenuItem(menuLabel: string, itemLabel: string) {
-  await pressButton(menuLabel);
-  await pressControl('menuitem', itemLabel);
 }
 
 function getRowLabels() {

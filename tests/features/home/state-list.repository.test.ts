@@ -14,9 +14,9 @@ function createStates(states: StateOptions[]) {
 it('sums the part quantities of each state', () => {
   const { database, projectId } = createStates([{ parts: [{ quantity: 1 }, { quantity: 4 }] }, {}]);
 
-  expect(getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.partCount)).toEqual([
-    5, 0
-  ]);
+  expect(
+    getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.totalQuantity)
+  ).toEqual([5, 0]);
 });
 
 it('names the first part of each state', () => {

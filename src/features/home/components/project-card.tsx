@@ -27,8 +27,8 @@ interface ProjectCardProps {
 }
 
 function formatDetails(project: ProjectSummary, separator: string): string {
-  const size = `${DIRECTION_LABELS[project.direction]} · ${formatCount(project.stepCount, 'step')}`;
-  return `${size}${separator}Opened ${formatRelativeDay(project.lastOpenedAt)}`;
+  const summaryText = `${DIRECTION_LABELS[project.direction]} · ${formatCount(project.stepCount, 'step')}`;
+  return `${summaryText}${separator}Opened ${formatRelativeDay(project.lastOpenedAt)}`;
 }
 
 function ProjectMenu({ project, onRename }: ProjectCardProps): ReactElement {

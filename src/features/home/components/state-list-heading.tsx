@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useQuery } from '@/db/use-query';
-import { sumPartQuantities } from '@/features/home/state-list.repository';
+import { countGuideParts } from '@/features/guide/guide-step.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 export function StateListHeading({ projectId }: { projectId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const partCount = useQuery(sumPartQuantities, projectId);
+  const { totalQuantity } = useQuery(countGuideParts, projectId);
 
   return (
     <SectionHeader title="States" className="mt-1 min-h-12">
-      {partCount > 0 && (
+      {totalQuantity > 0 && (
         <Button
-          label={`All parts (${partCount})`}
+          label={`All parts (${totalQuantity})`}
           variant="text"
           size="small"
           trailingIcon={ChevronRight}

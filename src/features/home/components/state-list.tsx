@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { useRowLimit } from '@/components/hooks/use-row-limit';
+import { END_REACHED_THRESHOLD, useRowLimit } from '@/components/hooks/use-row-limit';
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
 import { useQuery } from '@/db/use-query';
 import { MoveStateSheet } from '@/features/home/components/move-state-sheet';
@@ -49,6 +49,7 @@ export function StateList({
         )}
         onReorder={({ from, to }) => moveState(states[from], to)}
         onEndReached={() => loadMoreRows(states.length)}
+        onEndReachedThreshold={END_REACHED_THRESHOLD}
         panGesture={panGesture}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyView}

@@ -34,14 +34,14 @@ interface StateChip {
 }
 
 function getStateChips({
-  partCount,
+  totalQuantity,
   containerLabel,
   photoCount,
   sourceTimeMs
 }: StateSummary): StateChip[] {
   const chips: StateChip[] = [];
-  if (partCount > 0) {
-    const label = formatCount(partCount, 'part');
+  if (totalQuantity > 0) {
+    const label = formatCount(totalQuantity, 'part');
     chips.push({ icon: Bolt, label, accessibleLabel: label });
   }
   if (containerLabel !== null) {

@@ -40,7 +40,7 @@ export function usePhotoImport(projectId: string): PhotoImport {
   const task = useLongTask((taskOptions, files: ExternalFile[]) => {
     const outcome: ImportOutcome = { addedCount: 0, unreadableNames: [] };
 
-    function onFileSettled(file: ExternalFile, isAdded: boolean): void {
+    function handleFileSettled(file: ExternalFile, isAdded: boolean): void {
       if (isAdded) {
         outcome.addedCount += 1;
       } else {
@@ -48,7 +48,7 @@ export function usePhotoImport(projectId: string): PhotoImport {
       }
     }
 
-    const options = { ...taskOptions, onFileSettled };
+    const options = { ...taskOptions, onFileSettled: handleFileSettled };
     return appendStatesFromFiles(services, projectId, files, options).finally(() =>
       showOutcome(outcome)
     );
