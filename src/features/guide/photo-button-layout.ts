@@ -18,6 +18,8 @@ import {
 import type { Size } from '@/lib/image-size';
 
 const EDGE_MARGIN_PX = 12;
+/** The narrowest letterbox bar that contains most of a button. */
+const MIN_LETTERBOX_PX = 44;
 /** A pin is often beside the screw that it identifies. */
 const PIN_CLEARANCE_PX = 12;
 
@@ -59,13 +61,21 @@ function getOverlapArea(first: Rect, second: Rect): number {
   return Math.max(0, width) * Math.max(0, height);
 }
 
+/** The inset from the container on one axis. It includes a bar under `MIN_LETTERBOX_PX`. */
+function getEdgeInset(containerLength: number, photoLength: number): number {
+  const letterboxLength = (containerLength - photoLength) / 2;
+  return EDGE_MARGIN_PX + (letterboxLength < MIN_LETTERBOX_PX ? letterboxLength : 0);
+}
+
 /** Uses each button's `preferredAnchor`, unless another covers less of the marks and buttons. */
 export function layOutPhotoButtons(
   buttons: AnchoredButton[],
   marks: Markup[],
   layout: PhotoLayout
 ): Rect[] {
-  const { container } = layout;
+  const { container, fitted } = layout;
+  const insetX = getEdgeInset(container.width, fitted.width);
+  const insetY = getEdgeInset(container.height, fitted.height);
   const markBounds = listMarkBounds(marks, getPhotoFrame(layout, INITIAL_VIEWPORT));
   const buttonBounds: Rect[] = [];
 
@@ -73,8 +83,8 @@ export function layOutPhotoButtons(
     const obstacles = [...markBounds, ...buttonBounds];
     const [preferred, ...alternatives] = [preferredAnchor, ...Object.values(ANCHORS)].map(
       anchor => ({
-        x: EDGE_MARGIN_PX + anchor.x * (container.width - width - 2 * EDGE_MARGIN_PX),
-        y: EDGE_MARGIN_PX + anchor.y * (container.height - height - 2 * EDGE_MARGIN_PX),
+        x: insetX + anchor.x * (container.width - width - 2 * insetX),
+        y: insetY + anchor.y * (container.height - height - 2 * insetY),
         width,
         height
       })
