@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { PHOTO_SLOTS, type PhotoSlot } from '@/db/schema/enums';
 import { ShutterStatus } from '@/features/capture/components/shutter-status';
+import { MAX_CONTROLS_FONT_SCALE } from '@/features/capture/controls-font-scale';
 import type { CaptureSession } from '@/features/capture/hooks/use-capture-session';
 import type { Shot } from '@/features/capture/shot.repository';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
@@ -43,7 +44,9 @@ export function SlotPicker({ session, isSaving }: SlotPickerProps): ReactElement
     <View>
       <View className="flex-row items-center gap-2">
         <Icon icon={CircleCheck} tone="success" size={18} />
-        <Text className="flex-1">{savedMessage}</Text>
+        <Text className="flex-1" maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}>
+          {savedMessage}
+        </Text>
         <Button
           label="Discard"
           variant="text"

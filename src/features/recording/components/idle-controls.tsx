@@ -5,6 +5,7 @@ import { useAnnouncement } from '@/components/ui/announcement';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppServices } from '@/db/app-services';
+import { MAX_CONTROLS_FONT_SCALE } from '@/features/capture/controls-font-scale';
 import { useIsAppActive } from '@/features/capture/hooks/use-is-app-active';
 import { ControlsLayout } from '@/features/recording/components/controls-layout';
 import { getRecordableMinutes } from '@/features/recording/recording-space';
@@ -55,10 +56,20 @@ export function IdleControls({
 
   const status = (
     <>
-      <Text variant="bodyStrong" tone={warning ? 'warning' : 'default'} className="text-center">
+      <Text
+        variant="bodyStrong"
+        tone={warning ? 'warning' : 'default'}
+        className="text-center"
+        maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+      >
         {warning?.title ?? capacity}
       </Text>
-      <Text variant="small" tone="muted" className="mt-0.5 text-center">
+      <Text
+        variant="small"
+        tone="muted"
+        className="mt-0.5 text-center"
+        maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+      >
         {warning?.hint ?? SETUP_HINT}
       </Text>
     </>

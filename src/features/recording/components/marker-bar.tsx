@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/components/ui/announcement';
 import { Text } from '@/components/ui/text';
+import { MAX_CONTROLS_FONT_SCALE } from '@/features/capture/controls-font-scale';
 import { useElapsedSeconds } from '@/features/recording/hooks/use-elapsed-seconds';
 import type { Recorder } from '@/features/recording/recorder';
 import { formatCount } from '@/lib/text';
@@ -41,10 +42,15 @@ export function MarkerBar({ recorder }: { recorder: Recorder }): ReactElement {
         <MarkerTicks timesMs={markerTimesMs} spanMs={spanMs} />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
-        <Text variant="small" tone="muted" isTabular>
+        <Text
+          variant="small"
+          tone="muted"
+          isTabular
+          maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+        >
           {formatCount(markerCount, 'marker')}
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}>
           Either volume key marks a state
         </Text>
       </View>

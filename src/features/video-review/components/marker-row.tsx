@@ -16,6 +16,8 @@ import { formatFrameTime } from '@/features/video/time-format';
 
 // Leaves the timestamp its width at large text sizes.
 const MAX_ACTION_FONT_SCALE = 1.3;
+// Keeps the marker number and its timestamp on one line.
+const MAX_TITLE_FONT_SCALE = 1.7;
 
 function RowAction({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
@@ -95,6 +97,7 @@ export function MarkerRow({
       aria-selected={isSelected}
       title={`${markerNumber}  ·  ${timestamp}`}
       subtitle={description}
+      maxTitleFontScale={MAX_TITLE_FONT_SCALE}
       isHighlighted={isSelected}
       leading={<FrameThumbnail session={session} timeMs={decodeMs} />}
       actions={
