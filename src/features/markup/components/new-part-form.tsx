@@ -53,6 +53,7 @@ export function NewPartForm({ onDirtyChange, onSubmit }: NewPartFormProps): Reac
           value={quantity}
           min={1}
           max={MAX_PART_QUANTITY}
+          className="py-px"
           onChange={setQuantity}
         />
       </View>

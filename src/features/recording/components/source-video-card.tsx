@@ -51,7 +51,7 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
         title={title}
         subtitle={formatDetails(video)}
         className="pt-1 pr-1"
-        leading={<VideoPoster video={video} className="h-16 w-16" />}
+        leading={<VideoPoster video={video} className="h-12 w-12" />}
         actions={
           <IconButton
             icon={Trash2}
