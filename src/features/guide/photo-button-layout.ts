@@ -18,8 +18,8 @@ import {
 import type { Size } from '@/lib/image-size';
 
 const EDGE_MARGIN_PX = 12;
-/** The narrowest letterbox bar that contains most of a button. */
-const MIN_LETTERBOX_PX = 44;
+/** The narrowest letterbox bar that contains a 48 px button and its margin. */
+const MIN_LETTERBOX_PX = 60;
 /** A pin is often beside the screw that it identifies. */
 const PIN_CLEARANCE_PX = 12;
 

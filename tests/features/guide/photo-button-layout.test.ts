@@ -49,3 +49,11 @@ it('keeps a button beside a portrait photo whose corner has a pin', () => {
 
   expect(bounds).toMatchObject({ x: 12, y: 240 });
 });
+
+it('puts a button inside the photo when the letterbox bar is too narrow for it', () => {
+  const layout = { container: SIZE, fitted: { width: 400, height: 260 } };
+
+  const [bounds] = layOutPhotoButtons([BUTTON], [], layout);
+
+  expect(bounds).toMatchObject({ x: 12, y: 220 });
+});

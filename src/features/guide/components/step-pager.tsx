@@ -18,6 +18,7 @@ interface StepPagerProps {
   highlightedPartId: string | null;
   recoveryActions: ReactNode;
   onPhotoPress: () => void;
+  onLoadError: (path: string) => void;
   onPinPress: (partId: string) => void;
   onSelectStep: (stepIndex: number) => void;
 }
@@ -33,6 +34,7 @@ export function StepPager({
   photoLabel,
   previousPhoto,
   onPhotoPress,
+  onLoadError,
   onSelectStep,
   ...photoViewProps
 }: StepPagerProps): ReactElement {
@@ -69,21 +71,22 @@ export function StepPager({
         onLayout={event => setPageWidth(event.nativeEvent.layout.width)}
       >
         {pages.map(
-          page =>
-            page.photo && (
+          ({ index, photo: pagePhoto }) =>
+            pagePhoto && (
               <Page
-                key={page.index}
-                index={page.index}
-                isViewed={page.index === stepIndex}
+                key={index}
+                index={index}
+                isViewed={index === stepIndex}
                 scrollIndex={scrollIndex}
                 width={pageWidth}
               >
                 <PhotoView
                   {...photoViewProps}
-                  photo={page.photo}
+                  photo={pagePhoto}
                   label={photoLabel}
-                  isMarkupVisible={page.index === stepIndex}
+                  isMarkupVisible={index === stepIndex}
                   onPress={handlePhotoPress}
+                  onLoadError={() => onLoadError(pagePhoto.path)}
                   className="flex-1"
                 />
               </Page>

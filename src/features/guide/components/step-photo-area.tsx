@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CapturedState } from '@/db/schema/state-tables';
@@ -29,6 +29,7 @@ export function StepPhotoArea({
   const { photos, slot, highlightedPartId } = selection;
   const navigation = useAppNavigation();
   const previousPhoto = useStepPhoto(progress, stepIndex - 1);
+  const [unreadablePaths, setUnreadablePaths] = useState<string[]>([]);
   const photo = photos[slot];
   if (photo === undefined) {
     return null;
@@ -43,14 +44,17 @@ export function StepPhotoArea({
         previousPhoto={previousPhoto}
         highlightedPartId={highlightedPartId}
         onPhotoPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+        onLoadError={path => setUnreadablePaths(paths => [...paths, path])}
         recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
       />
-      <StepPhotoButtons
-        state={state}
-        stepIndex={stepIndex}
-        photo={photo}
-        previousPhoto={slot === 'primary' ? previousPhoto : undefined}
-      />
+      {!unreadablePaths.includes(photo.path) && (
+        <StepPhotoButtons
+          state={state}
+          stepIndex={stepIndex}
+          photo={photo}
+          previousPhoto={slot === 'primary' ? previousPhoto : undefined}
+        />
+      )}
     </View>
   );
 }
