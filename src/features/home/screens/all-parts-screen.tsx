@@ -30,11 +30,19 @@ export function AllPartsScreen({ route }: ScreenProps<'AllParts'>): ReactElement
   const totals = useQuery(getPartTotals, projectId, filter);
   useRemoveScreenWhen(useQuery(findProject, projectId) === undefined);
 
+  if (totals.groupCount === 0 && filter === '') {
+    return (
+      <Screen>
+        <EmptyView {...NO_PARTS_CONTENT} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen scrollsUnderHomeBar>
       <SearchField label="Filter parts" onSearch={setFilter} className="mx-4 my-2" />
       {totals.groupCount === 0 ? (
-        <EmptyView {...(filter.trim() === '' ? NO_PARTS_CONTENT : NO_MATCHES_CONTENT)} />
+        <EmptyView {...NO_MATCHES_CONTENT} />
       ) : (
         <PartInventoryList key={filter} projectId={projectId} filter={filter} totals={totals} />
       )}
