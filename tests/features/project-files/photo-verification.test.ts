@@ -56,6 +56,20 @@ it.each([1, 2, 3, 4, 5, 6, 7, 8])('measures a photo after EXIF orientation %d', 
 it('accepts a trailer after the end marker', () =>
   expectUnchangedImport(Buffer.concat([createTestJpeg(), Buffer.from('camera trailer')])));
 
+it('accepts a JPEG whose first segment is the frame header', () => {
+  const jpeg = Buffer.from(createTestJpeg());
+  const headerStart = jpeg.indexOf(Buffer.from('ffc0', 'hex'));
+  const headerEnd = headerStart + 2 + jpeg.readUInt16BE(headerStart + 2);
+  const reorderedJpeg = Buffer.concat([
+    jpeg.subarray(0, 2),
+    jpeg.subarray(headerStart, headerEnd),
+    jpeg.subarray(2, headerStart),
+    jpeg.subarray(headerEnd)
+  ]);
+
+  return expectUnchangedImport(reorderedJpeg);
+});
+
 it('rejects a PNG', () => expectImportRejection(replacePhoto(createTestPng()), 'photo-invalid'));
 
 it('rejects a JPEG without an end marker', () =>
