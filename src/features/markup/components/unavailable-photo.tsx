@@ -5,6 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
+// The photo's box has a fixed height, and the recovery button must stay visible in it.
+const MAX_FONT_SCALE = 1.2;
+
 /** Replaces a photo whose file cannot be decoded. `children` are recovery buttons. */
 export function UnavailablePhoto({ children }: { children?: ReactNode }): ReactElement {
   return (
@@ -15,10 +18,19 @@ export function UnavailablePhoto({ children }: { children?: ReactNode }): ReactE
       contentContainerClassName="grow items-center justify-center gap-1 p-4"
     >
       <Icon icon={ImageOff} tone="muted" size={32} />
-      <Text variant="bodyStrong" className="mt-2 text-center">
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="bodyStrong"
+        className="mt-2 text-center"
+      >
         This photo cannot be shown
       </Text>
-      <Text variant="small" tone="muted" className="max-w-64 text-center">
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="small"
+        tone="muted"
+        className="max-w-64 text-center"
+      >
         Its file is missing or damaged. Your notes and parts are safe.
       </Text>
       {children ? (
