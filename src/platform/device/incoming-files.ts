@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { Linking, Platform } from 'react-native';
 
 import type { ExternalFile, IncomingFileService } from '@/platform/services/file-exchange';
@@ -6,14 +7,18 @@ import type { ExternalFile, IncomingFileService } from '@/platform/services/file
 // Android excludes `file:`, with which another app could name one of this app's private files.
 const FILE_URL_PREFIX = Platform.OS === 'ios' ? 'file://' : 'content://';
 
+/** On Android the result is a lower bound, whereas `File.size` may read the whole stream. */
+async function readSizeBytes(url: string): Promise<number | null> {
+  const info = await getInfoAsync(url).catch(() => null);
+  return (info?.exists && info.size) || null;
+}
+
 /** Returns null when `url` is not a file, such as the launch URL of a development build. */
-function parseFileUrl(url: string | null): ExternalFile | null {
+async function parseFileUrl(url: string | null): Promise<ExternalFile | null> {
   if (!url?.startsWith(FILE_URL_PREFIX)) {
     return null;
   }
-  const file = new File(url);
-  // On Android, `size` may read the provider's whole stream synchronously.
-  return { uri: url, name: file.name, sizeBytes: Platform.OS === 'ios' ? file.size : null };
+  return { uri: url, name: new File(url).name, sizeBytes: await readSizeBytes(url) };
 }
 
 export function createDeviceIncomingFiles(): IncomingFileService {
@@ -30,8 +35,8 @@ export function createDeviceIncomingFiles(): IncomingFileService {
     },
 
     addFileListener(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) => {
-        const file = parseFileUrl(url);
+      const subscription = Linking.addEventListener('url', async ({ url }) => {
+        const file = await parseFileUrl(url);
         if (file) {
           listener(file);
         }

@@ -7,11 +7,15 @@ jest.mock('expo-file-system', () =>
   jest.requireActual('@tests/platform/support/expo-file-system-mock')
 );
 
+jest.mock('expo-file-system/legacy', () =>
+  jest.requireActual('@tests/platform/support/expo-file-system-mock')
+);
+
 const incomingFile = Platform.select({
   android: {
     uri: 'content://mail/Desk%20lamp.putback',
     name: 'Desk lamp.putback',
-    sizeBytes: null
+    sizeBytes: 2
   },
   ios: {
     uri: 'file:///app/documents/Inbox/Desk%20lamp.putback',
@@ -30,6 +34,13 @@ it('returns the file that launched the app', async () => {
   expect(await launchWithUrl(incomingFile.uri).getLaunchFile()).toEqual(incomingFile);
 });
 
+it('reports no size for a file that cannot be opened', async () => {
+  const incomingFiles = launchWithUrl(incomingFile.uri);
+  disk.files.delete(incomingFile.uri);
+
+  expect(await incomingFiles.getLaunchFile()).toEqual({ ...incomingFile, sizeBytes: null });
+});
+
 it('returns the launch file only once', async () => {
   const incomingFiles = launchWithUrl(incomingFile.uri);
   await incomingFiles.getLaunchFile();
@@ -44,13 +55,13 @@ it.each([null, 'putback://', 'exp+putback://expo-development-client/'])(
   }
 );
 
-it('reports only file URLs while the app is running', () => {
+it('reports only file URLs while the app is running', async () => {
   const listener = jest.fn();
   launchWithUrl(null).addFileListener(listener);
   const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
   emitUrl({ url: 'putback://' });
-  emitUrl({ url: incomingFile.uri });
+  await emitUrl({ url: incomingFile.uri });
 
   expect(listener.mock.calls).toEqual([[incomingFile]]);
 });

@@ -171,3 +171,9 @@ export const Paths = {
 export async function copyAsync({ from, to }: { from: string; to: string }) {
   writeFile(to, readFile(from));
 }
+
+/** From expo-file-system/legacy. */
+export async function getInfoAsync(uri) {
+  const bytes = disk.files.get(uri);
+  return bytes ? { exists: true, size: bytes.length } : { exists: false };
+}
