@@ -31,7 +31,7 @@ export type RootStackParamList = {
   StateEditor: { stateId: string; slot?: PhotoSlot };
   AllParts: { projectId: string };
   MarkupEditor: { photoId: string; stateId: string };
-  PhotoViewer: { photoId: string };
+  PhotoViewer: { photoId: string; title?: string };
 };
 
 export type ScreenProps<TRouteName extends keyof RootStackParamList> = NativeStackScreenProps<
