@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SnackbarAnchor } from '@/components/ui/snackbar-anchor';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 const COLUMN_CLASS_NAME = 'w-full max-w-content self-center';
@@ -18,9 +19,18 @@ export function useInsetListContentStyle(): typeof LIST_CONTENT_STYLE {
   return { ...LIST_CONTENT_STYLE, paddingBottom: LIST_CONTENT_STYLE.paddingBottom + insets.bottom };
 }
 
+function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+  return (
+    <SnackbarAnchor
+      className={mergeClassNames(COLUMN_CLASS_NAME, 'bg-background gap-3 px-4 py-3')}
+      {...props}
+    />
+  );
+}
+
 interface ScreenProps {
   children: ReactNode;
-  /** The main actions, fixed at the bottom and kept above the keyboard. */
+  /** The main actions, fixed at the bottom. */
   footer?: ReactNode;
   /** Applied to the content column. */
   className?: string;
@@ -33,7 +43,6 @@ interface FixedScreenProps extends ScreenProps {
   hasHeader?: boolean;
   /** For scrolling content without a footer, which must end with the bottom inset itself. */
   scrollsUnderHomeBar?: boolean;
-  onFooterLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A screen without gutters or scrolling of its own, for a list, a photo or a camera. */
@@ -43,8 +52,7 @@ export function Screen({
   className,
   isFullWidth = false,
   hasHeader = true,
-  scrollsUnderHomeBar = false,
-  onFooterLayout
+  scrollsUnderHomeBar = false
 }: FixedScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
 
@@ -61,32 +69,18 @@ export function Screen({
       <View className={mergeClassNames('flex-1', !isFullWidth && COLUMN_CLASS_NAME, className)}>
         {children}
       </View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className={mergeClassNames(COLUMN_CLASS_NAME, 'bg-background gap-3 px-4 py-3')}
-            onLayout={onFooterLayout}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
 }
 
-/** A screen with gutters whose content scrolls and keeps the focused field above the keyboard. */
+/** A screen with gutters that scrolls. Its focused field and footer stay above the keyboard. */
 export function ScrollScreen({ children, footer, className }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <Screen
-      isFullWidth
-      scrollsUnderHomeBar={!footer}
-      footer={footer}
-      onFooterLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-    >
+    <Screen isFullWidth scrollsUnderHomeBar={!footer}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN_PX}
         keyboardShouldPersistTaps="handled"
@@ -97,6 +91,13 @@ export function ScrollScreen({ children, footer, className }: ScreenProps): Reac
         </View>
         {!footer && <View style={{ height: insets.bottom }} />}
       </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
     </Screen>
   );
 }

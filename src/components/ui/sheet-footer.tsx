@@ -4,6 +4,8 @@ import { createContext, use, useId, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SnackbarAnchor } from '@/components/ui/snackbar-anchor';
+
 /** Identifies the enclosing `Sheet`; null outside any sheet. */
 export const SheetIdContext = createContext<string | null>(null);
 
@@ -36,7 +38,9 @@ export function SheetFooterHost({ onHeightChange, ...props }: SheetFooterHostPro
   return (
     <BottomSheetFooter {...props}>
       <View className="bg-card" onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
-        <PortalHost name={hostName} />
+        <SnackbarAnchor>
+          <PortalHost name={hostName} />
+        </SnackbarAnchor>
         <View style={{ height: insets.bottom }} />
       </View>
     </BottomSheetFooter>

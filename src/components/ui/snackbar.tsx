@@ -7,6 +7,7 @@ import { create } from 'zustand';
 
 import { announceMessage } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
+import { useSnackbarAnchorHeight } from '@/components/ui/snackbar-anchor';
 import { Text } from '@/components/ui/text';
 import type { TaskProgress } from '@/lib/long-task';
 import { calculateProgressPercent } from '@/lib/progress-percent';
@@ -16,8 +17,7 @@ import { FLOATING_SHADOW } from '@/theme/shadows';
 
 const TIMEOUT_MS = 4000;
 const TIMEOUT_WITH_ACTION_MS = 10_000;
-// Keeps a screen's main action uncovered.
-const BOTTOM_MARGIN_PX = 104;
+const BOTTOM_MARGIN_PX = 8;
 
 export interface SnackbarAction {
   label: string;
@@ -65,6 +65,7 @@ export function SnackbarHost(): ReactElement | null {
 function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   const { message, action } = request;
   const insets = useSafeAreaInsets();
+  const anchorHeightPx = useSnackbarAnchorHeight();
 
   useEffect(() => {
     const timer = setTimeout(hideSnackbar, request.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
@@ -79,9 +80,10 @@ function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   return (
     <ColorSchemeScope colorScheme="dark">
       <KeyboardStickyView
+        testID="snackbar"
         offset={{ opened: insets.bottom }}
         pointerEvents={action ? 'box-none' : 'none'}
-        style={[styles.container, { bottom: insets.bottom + BOTTOM_MARGIN_PX }]}
+        style={[styles.container, { bottom: insets.bottom + anchorHeightPx + BOTTOM_MARGIN_PX }]}
       >
         <Animated.View entering={FadeIn.duration(DURATIONS_MS.enter)}>
           <View

@@ -7,16 +7,10 @@ import { ActionMenu } from '@/components/ui/action-menu';
 import { showMessageDialog } from '@/components/ui/dialog';
 import { useIsModalOpen } from '@/components/ui/modal-stack';
 import { Sheet } from '@/components/ui/sheet';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { ColorSchemeScope, useScopedColorScheme } from '@/theme/color-scheme';
 import { renderComponent } from '@tests/support/render-component';
-import {
-  advanceTime,
-  pressAndroidBack,
-  pressButton,
-  pressControl
-} from '@tests/support/user-actions';
+import { pressAndroidBack, pressButton, pressControl } from '@tests/support/user-actions';
 
 function OpenSheet({ children }: { children?: ReactNode }) {
   const [isOpen, setIsOpen] = useState(true);
@@ -111,28 +105,5 @@ describe('ActionMenu', () => {
 
     expect(onSelect).toHaveBeenCalledTimes(1);
     expect(screen.getByText('No modal')).toBeOnTheScreen();
-  });
-});
-
-describe('snackbar', () => {
-  it('runs its action and disappears', async () => {
-    const onPress = jest.fn();
-    renderComponent(<ModalStatus />);
-    act(() => showSnackbar('Part deleted', { label: 'Undo', onPress }));
-
-    await pressButton('Undo');
-
-    expect(onPress).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('Part deleted')).toBeNull();
-  });
-
-  it('disappears after a timeout', async () => {
-    renderComponent(<ModalStatus />);
-    act(() => showSnackbar('Saved'));
-    expect(screen.getByText('Saved')).toBeOnTheScreen();
-
-    await advanceTime(4000);
-
-    expect(screen.queryByText('Saved')).toBeNull();
   });
 });
