@@ -11,6 +11,7 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'putback-prebuild-'));
 
 const readText = filePath => readFileSync(path.join(outputDirectory, filePath), 'utf8');
 const readAndroidXml = filePath => XML.parseXMLAsync(readText(`android/app/src/${filePath}`));
+const readMainActivity = () => readText('android/app/src/main/java/app/putback/MainActivity.kt');
 const readPlist = fileName => plist.parse(readText(`ios/Putback/${fileName}`));
 const listAttributes = (elements = [], name) => elements.flatMap(({ $ }) => $[name] ?? []);
 
@@ -88,6 +89,16 @@ describe('Android', () => {
       schemes: expect.arrayContaining(['content']),
       mimeTypes: ['application/vnd.putback+zip', 'application/zip', 'application/octet-stream']
     });
+  });
+
+  it('clears the file of a restored intent before React Native reads it', () => {
+    expect(readMainActivity()).toMatch(
+      /fun onCreate\(.*savedInstanceState != null.*intent\.setData\(null\).*super\.onCreate\(/s
+    );
+  });
+
+  it('stores a new intent, so that a starting app finds its file', () => {
+    expect(readMainActivity()).toMatch(/class MainActivity.*fun onNewIntent.*setIntent\(intent\)/s);
   });
 
   it("opens the development client's URL, which has no MIME type", async () => {
