@@ -7,6 +7,12 @@ import type { ExternalFile, IncomingFileService } from '@/platform/services/file
 // Android excludes `file:`, with which another app could name one of this app's private files.
 const FILE_URL_PREFIX = Platform.OS === 'ios' ? 'file://' : 'content://';
 
+/** Many Android providers end the URL with a row id, which means nothing to the user. */
+function getDisplayName(url: string): string {
+  const { name } = new File(url);
+  return /\.[a-z]+$/i.test(name) ? name : 'File from another app';
+}
+
 /** On Android the result is a lower bound, whereas `File.size` may read the whole stream. */
 async function readSizeBytes(url: string): Promise<number | null> {
   const info = await getInfoAsync(url).catch(() => null);
@@ -18,7 +24,7 @@ async function parseFileUrl(url: string | null): Promise<ExternalFile | null> {
   if (!url?.startsWith(FILE_URL_PREFIX)) {
     return null;
   }
-  return { uri: url, name: new File(url).name, sizeBytes: await readSizeBytes(url) };
+  return { uri: url, name: getDisplayName(url), sizeBytes: await readSizeBytes(url) };
 }
 
 export function createDeviceIncomingFiles(): IncomingFileService {

@@ -67,6 +67,12 @@ it('reports only file URLs while the app is running', async () => {
 });
 
 if (Platform.OS === 'android') {
+  it("does not name a file after its provider's row id", async () => {
+    const file = await launchWithUrl('content://media/external/downloads/1042').getLaunchFile();
+
+    expect(file.name).toBe('File from another app');
+  });
+
   it("ignores a URL that names one of the app's private files", async () => {
     expect(
       await launchWithUrl('file:///app/documents/SQLite/putback.db').getLaunchFile()
