@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { getDefaultPaperName, type PrintSettings } from '@/features/print/print-settings';
 import { createGuidePdf } from '@/features/print/print.service';
+import * as printedPhotoService from '@/features/print/printed-photo.service';
 import { getStatePhotos } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import { canvasKit, decodeImageBytes, encodeAndDeleteImage } from '@tests/support/canvas-kit';
@@ -37,6 +38,8 @@ function createFixture(options: ProjectOptions = { states: 1 }) {
 function findImages(html: string) {
   return [...html.matchAll(/base64,([^"]+)/g)].map(match => match[1]);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('has a cover, the parts list, the steps and the parts sheet, in that order', async () => {
   const { printGuide } = createFixture({ states: [{ parts: [{ name: 'Lid' }] }] });
@@ -104,6 +107,25 @@ it('shrinks an incompressible photo until it fits the size limit', async () => {
   const [, stepImage] = findImages(await printGuide());
 
   expect(stepImage.length).toBeLessThanOrEqual(150_000);
+});
+
+it('keeps the text and photos of a long guide within 15 MB', async () => {
+  const state = { changeNote: '螺'.repeat(10_000), slots: ['detail1', 'detail2', 'tray'] };
+  const { printGuide } = createFixture({ states: Array(50).fill(state) });
+  jest
+    .spyOn(printedPhotoService, 'renderPrintedPhoto')
+    .mockImplementation(async (_services, _photo, limits) => 'A'.repeat(limits.maxBase64Length));
+
+  const html = await printGuide();
+
+  expect(html.length).toBeLessThanOrEqual(15_000_000);
+});
+
+it('prints nothing when the text alone exceeds 15 MB', async () => {
+  const parts = Array(200).fill({ note: '螺'.repeat(10_000) });
+  const { printGuide } = createFixture({ states: [{ parts }] });
+
+  await expect(printGuide()).rejects.toThrow('leaves no space');
 });
 
 it('prints a placeholder for a missing photo', async () => {

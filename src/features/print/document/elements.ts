@@ -6,10 +6,10 @@ import { html, type Html } from '@/features/print/document/html';
 import type { PrintablePart } from '@/features/print/document/printable-guide';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 
-export function renderImage(jpegBase64: string | null): Html {
-  return jpegBase64 === null
-    ? html`<div class="missing-photo muted">This photo is missing or damaged</div>`
-    : { source: `<img alt="" src="data:image/jpeg;base64,${jpegBase64}">` };
+export function renderImage(jpegBase64: string | null | undefined): Html {
+  return jpegBase64
+    ? { source: `<img alt="" src="data:image/jpeg;base64,${jpegBase64}">` }
+    : html`<div class="missing-photo muted">This photo is missing or damaged</div>`;
 }
 
 export function renderNote(text: string | null): Html | false {

@@ -2,7 +2,7 @@ import { ORDER_LABELS } from '@/features/guide/guide-order';
 import { renderImage, renderNote } from '@/features/print/document/elements';
 import { html, type Html } from '@/features/print/document/html';
 import { renderPartsList, renderPartsSheet } from '@/features/print/document/part-pages';
-import type { PrintableGuide } from '@/features/print/document/printable-guide';
+import type { PrintableGuide, PrintedImages } from '@/features/print/document/printable-guide';
 import { renderSteps } from '@/features/print/document/step-pages';
 import { createStylesheet } from '@/features/print/document/stylesheet';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
@@ -10,8 +10,8 @@ import { formatCount } from '@/lib/text';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
-function renderCover(guide: PrintableGuide): Html {
-  const { project, settings, stepCount, steps, coverJpegBase64 } = guide;
+function renderCover(guide: PrintableGuide, images: PrintedImages): Html {
+  const { project, settings, stepCount, steps, coverPhoto } = guide;
   const stepText =
     steps.length === stepCount
       ? formatCount(stepCount, 'step')
@@ -22,7 +22,7 @@ function renderCover(guide: PrintableGuide): Html {
   return html`<section class="cover">
     <p class="overline">${summary}</p>
     <h1 dir="auto">${project.title}</h1>
-    ${renderImage(coverJpegBase64)} ${renderNote(project.description)}
+    ${renderImage(images[coverPhoto.id])} ${renderNote(project.description)}
     <p class="disclaimer muted">
       A personal record made with Putback. It is not repair or safety advice.
     </p>
@@ -30,7 +30,7 @@ function renderCover(guide: PrintableGuide): Html {
 }
 
 /** Returns an HTML document that references nothing outside itself. */
-export function renderGuideDocument(guide: PrintableGuide): string {
+export function renderGuideDocument(guide: PrintableGuide, images: PrintedImages): string {
   const { project, settings, steps } = guide;
   const hasParts = steps.some(step => step.parts.length > 0);
 
@@ -43,8 +43,8 @@ export function renderGuideDocument(guide: PrintableGuide): string {
         ${{ source: `<style>${createStylesheet(settings.paperName)}</style>` }}
       </head>
       <body>
-        ${renderCover(guide)} ${hasParts && renderPartsList(steps)} ${renderSteps(guide)}
-        ${hasParts && renderPartsSheet(steps)}
+        ${renderCover(guide, images)} ${hasParts && renderPartsList(steps)}
+        ${renderSteps(guide, images)} ${hasParts && renderPartsSheet(steps)}
       </body>
     </html>`.source;
 }

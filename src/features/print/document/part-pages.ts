@@ -24,7 +24,7 @@ export function renderPartsList(steps: PrintableStep[]): Html {
           <th class="checkbox-column"></th>
           <th>Part</th>
           <th class="step-column">Step</th>
-          <th class="container-column">Container</th>
+          <th class="container-column">Bag label</th>
         </tr>
       </thead>
       ${steps.flatMap(step => step.parts.map(part => renderPartRow(step, part)))}

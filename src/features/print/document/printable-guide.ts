@@ -1,14 +1,10 @@
 import type { PhotoSlot } from '@/db/schema/enums';
-import type { Project } from '@/db/schema/project-tables';
+import type { Photo, Project } from '@/db/schema/project-tables';
 import type { CapturedState, PartRow } from '@/db/schema/state-tables';
 import type { LinkedPin } from '@/features/markup/markup.repository';
 import type { PrintSettings } from '@/features/print/print-settings';
 
-export interface PrintablePhoto {
-  slot: PhotoSlot;
-  /** Null when the stored file is missing or damaged. */
-  jpegBase64: string | null;
-}
+export type PrintablePhoto = Photo & { slot: PhotoSlot };
 
 export type PrintablePart = PartRow & { pins: LinkedPin[] };
 
@@ -24,6 +20,9 @@ export interface PrintableGuide {
   settings: PrintSettings;
   /** Of the whole guide; `steps` holds the printed range. */
   stepCount: number;
-  coverJpegBase64: string | null;
+  coverPhoto: PrintablePhoto;
   steps: PrintableStep[];
 }
+
+/** Base64 JPEGs by photo id. A missing or damaged photo has none. */
+export type PrintedImages = Partial<Record<string, string | null>>;

@@ -12,13 +12,14 @@ import type {
   PrintableGuide,
   PrintablePart,
   PrintablePhoto,
-  PrintableStep
+  PrintableStep,
+  PrintedImages
 } from '@/features/print/document/printable-guide';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 
-function renderFigure({ slot, jpegBase64 }: PrintablePhoto): Html {
+function renderFigure({ id, slot }: PrintablePhoto, images: PrintedImages): Html {
   const caption = html`<figcaption class="muted">${SLOT_LABELS[slot]}</figcaption>`;
-  return html`<figure>${renderImage(jpegBase64)}${slot !== 'primary' && caption}</figure>`;
+  return html`<figure>${renderImage(images[id])}${slot !== 'primary' && caption}</figure>`;
 }
 
 function renderPartRow(part: PrintablePart): Html {
@@ -28,7 +29,11 @@ function renderPartRow(part: PrintablePart): Html {
   </tr>`;
 }
 
-function renderStep({ project, settings, stepCount }: PrintableGuide, step: PrintableStep): Html {
+function renderStep(
+  { project, settings, stepCount }: PrintableGuide,
+  step: PrintableStep,
+  images: PrintedImages
+): Html {
   const [primaryPhoto, ...otherPhotos] = step.photos;
   const { partsHeading } = getGuideWording(project.direction, settings.order);
   const partTable = html`<p class="overline">${partsHeading}</p>
@@ -42,15 +47,15 @@ function renderStep({ project, settings, stepCount }: PrintableGuide, step: Prin
       <h3>Step ${step.stepNumber} of ${stepCount}</h3>
       ${renderContainerLabel(step.containerLabel)}
     </header>
-    ${renderFigure(primaryPhoto)}
+    ${renderFigure(primaryPhoto, images)}
     <div class="step-parts">${step.parts.length > 0 && partTable}</div>
     ${step.changeNote !== null && html`<p class="overline">Note</p>`} ${renderNote(step.changeNote)}
-    <div class="other-photos">${otherPhotos.map(renderFigure)}</div>
+    <div class="other-photos">${otherPhotos.map(photo => renderFigure(photo, images))}</div>
   </article>`;
 }
 
-export function renderSteps(guide: PrintableGuide): Html {
+export function renderSteps(guide: PrintableGuide, images: PrintedImages): Html {
   return html`<section class="new-page">
-    ${guide.steps.map(step => renderStep(guide, step))}
+    ${guide.steps.map(step => renderStep(guide, step, images))}
   </section>`;
 }
