@@ -41,7 +41,7 @@ function describeProjectFileError({ code, location }: ProjectFileError): Rejecti
     ],
     'unsupported-zip': [
       'This kind of zip is not supported',
-      'It is split into parts, or uses ZIP64 or an unusual compression. Choose the original export.'
+      'It is split into parts or uses an unusual compression. Choose the original export.'
     ],
     'file-too-large': [TOO_LARGE, `A project file can hold up to 2 GB. ${CHOOSE_EXPORT}`],
     'too-many-entries': [TOO_LARGE, `It holds more than 20,000 files. ${CHOOSE_EXPORT}`],

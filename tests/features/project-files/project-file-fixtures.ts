@@ -17,6 +17,8 @@ import {
 import { createMark, createProject } from '@tests/support/factories';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 
+import { readProjectContent } from './project-content';
+
 /** Creates "Desk radio": 2 states, 5 photos, 3 parts, 3 marks, a cover and a run under way. */
 export function createFullProject(services: TestAppServices) {
   const project = createProject(services, {
@@ -81,6 +83,13 @@ export async function importFromBytes(
   } finally {
     await discardImportFiles(services.files, validatedImport);
   }
+}
+
+/** Returns the project that `bytes` becomes on a new device. */
+export async function importProjectContent(bytes: Uint8Array) {
+  const services = createTestAppServices();
+
+  return readProjectContent(services, await importFromBytes(services, bytes));
 }
 
 export function readManifestJson(bytes: Uint8Array) {

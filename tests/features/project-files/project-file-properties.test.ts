@@ -17,8 +17,10 @@ import {
   importFromBytes,
   readManifestJson
 } from './project-file-fixtures';
+import { convertToZip64 } from './zip/zip64-fixture';
 
 const SEED = 20_270_109;
+const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 
 const storedBytes = new Uint8Array(readFileSync(`${__dirname}/fixtures/version-1.putback`));
 const deflatedBytes = zipSync(unzipSync(storedBytes), { mtime: '2027-01-09' });
@@ -61,10 +63,11 @@ it('rejects any truncated archive with a typed error', async () => {
 
 it.each([
   ['stored', storedBytes],
-  ['deflated', deflatedBytes]
+  ['deflated', deflatedBytes],
+  ['ZIP64', new Uint8Array(convertToZip64(storedBytes))]
 ])('imports any mutated %s archive whole or rejects it with a typed error', async (_, bytes) => {
   const originalContent = await importOrReject(bytes);
-  const directoryOffset = Buffer.from(bytes).readUInt32LE(bytes.length - 6);
+  const directoryOffset = Buffer.from(bytes).indexOf(CENTRAL_HEADER_SIGNATURE);
   const offsetArbitrary = fc.oneof(
     fc.nat(directoryOffset),
     fc.integer({ min: directoryOffset, max: bytes.length - 1 })

@@ -2,23 +2,25 @@ import { strFromU8 } from 'fflate';
 
 import { assertWithinLimit, ProjectFileError } from '@/features/project-files/project-file-error';
 import { MAX_ENTRY_COUNT } from '@/features/project-files/project-file-format';
+import { readEndRecord } from '@/features/project-files/zip/zip-end-record';
 import {
   CENTRAL_HEADER_SIGNATURE,
-  CENTRAL_HEADER_SIZE_BYTES,
-  END_RECORD_SIGNATURE,
-  END_RECORD_SIZE_BYTES,
-  LOCAL_HEADER_SIGNATURE
+  CENTRAL_HEADER_SIZE_BYTES
 } from '@/features/project-files/zip/zip-format';
 import {
   assertInRange,
+  assertSignature,
   createDataView,
-  readExactRange
+  readExactRange,
+  readUint64
 } from '@/features/project-files/zip/zip-range';
 import type { RandomAccessReader } from '@/platform/services/files';
 
-const MAX_COMMENT_SIZE_BYTES = 0xffff;
-const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTION_FLAG = 1;
+/** An extra field is a list of blocks, each of which starts with its id and its data length. */
+const BLOCK_HEADER_SIZE_BYTES = 4;
+const ZIP64_BLOCK_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 /** The directory is read whole. This allows over 800 bytes for each of 20,000 entries. */
 const MAX_DIRECTORY_SIZE_BYTES = 16 * 1024 * 1024;
 
@@ -34,48 +36,39 @@ export interface ZipEntry {
   localHeaderOffset: number;
 }
 
-function assertNotZip64(...fields: number[]): void {
-  if (fields.includes(ZIP64_PLACEHOLDER)) {
-    throw new ProjectFileError('unsupported-zip', 'A size or offset is stored as ZIP64');
-  }
-}
-
-async function startsWithLocalHeader(reader: RandomAccessReader): Promise<boolean> {
-  const bytes = await reader.readRange(0, 4);
-  return bytes.length === 4 && createDataView(bytes).getUint32(0, true) === LOCAL_HEADER_SIGNATURE;
-}
-
-/** The record is followed by a comment of unknown length, so it is searched for from the end. */
-async function readEndRecord(reader: RandomAccessReader): Promise<DataView> {
-  const tailLength = Math.min(reader.sizeBytes, END_RECORD_SIZE_BYTES + MAX_COMMENT_SIZE_BYTES);
-  const tailOffset = reader.sizeBytes - tailLength;
-  const tail = await readExactRange(reader, tailOffset, tailLength);
-  const tailView = createDataView(tail);
-
-  for (let offset = tailLength - END_RECORD_SIZE_BYTES; offset >= 0; offset--) {
-    if (tailView.getUint32(offset, true) === END_RECORD_SIGNATURE) {
-      const commentLength = tailView.getUint16(offset + 20, true);
-      if (offset + END_RECORD_SIZE_BYTES + commentLength <= tailLength) {
-        return createDataView(tail.subarray(offset));
-      }
+/** Returns no bytes when `extraField` has no ZIP64 block. */
+function findZip64Data(extraField: Uint8Array): Uint8Array {
+  const view = createDataView(extraField);
+  let offset = 0;
+  while (offset + BLOCK_HEADER_SIZE_BYTES <= extraField.length) {
+    const dataStart = offset + BLOCK_HEADER_SIZE_BYTES;
+    const dataEnd = dataStart + view.getUint16(offset + 2, true);
+    if (view.getUint16(offset, true) === ZIP64_BLOCK_ID) {
+      return extraField.subarray(dataStart, dataEnd);
     }
+    offset = dataEnd;
   }
-  throw new ProjectFileError(
-    (await startsWithLocalHeader(reader)) ? 'truncated-zip' : 'not-zip',
-    `No end of central directory record in the last ${tailLength} bytes`
-  );
+  return new Uint8Array();
+}
+
+/** The ZIP64 block holds 8 bytes for each placeholder, in the order of these keys. */
+function replaceZip64Placeholders(entry: ZipEntry, extraField: Uint8Array): void {
+  const keys = ['sizeBytes', 'compressedSizeBytes', 'localHeaderOffset'] as const;
+  keys
+    .filter(key => entry[key] === ZIP64_PLACEHOLDER)
+    .forEach((key, index) => {
+      entry[key] = readUint64(createDataView(findZip64Data(extraField)), index * 8);
+    });
 }
 
 function parseCentralHeader(bytes: Uint8Array): { entry: ZipEntry; headerLength: number } {
   assertInRange(0, CENTRAL_HEADER_SIZE_BYTES, bytes.length);
   const header = createDataView(bytes);
-  if (header.getUint32(0, true) !== CENTRAL_HEADER_SIGNATURE) {
-    throw new ProjectFileError('corrupt-zip', 'A central directory header has no signature');
-  }
+  assertSignature(header, CENTRAL_HEADER_SIGNATURE, 'A central directory header');
   const pathEnd = CENTRAL_HEADER_SIZE_BYTES + header.getUint16(28, true);
-  const extraFieldLength = header.getUint16(30, true);
+  const extraFieldEnd = pathEnd + header.getUint16(30, true);
   const commentLength = header.getUint16(32, true);
-  const headerLength = pathEnd + extraFieldLength + commentLength;
+  const headerLength = extraFieldEnd + commentLength;
   assertInRange(0, headerLength, bytes.length);
 
   const entry = {
@@ -87,19 +80,14 @@ function parseCentralHeader(bytes: Uint8Array): { entry: ZipEntry; headerLength:
     sizeBytes: header.getUint32(24, true),
     localHeaderOffset: header.getUint32(42, true)
   };
-  assertNotZip64(entry.compressedSizeBytes, entry.sizeBytes, entry.localHeaderOffset);
+  replaceZip64Placeholders(entry, bytes.subarray(pathEnd, extraFieldEnd));
   return { entry, headerLength };
 }
 
 /** Lists the entries of the central directory without reading their content. */
 export async function readZipDirectory(reader: RandomAccessReader): Promise<ZipEntry[]> {
-  const endRecord = await readEndRecord(reader);
-  const diskNumber = endRecord.getUint16(4, true);
-  const entryCount = endRecord.getUint16(10, true);
-  const directorySizeBytes = endRecord.getUint32(12, true);
-  const directoryOffset = endRecord.getUint32(16, true);
-
-  assertNotZip64(directorySizeBytes, directoryOffset);
+  const { diskNumber, entryCount, directorySizeBytes, directoryOffset } =
+    await readEndRecord(reader);
   if (diskNumber !== 0) {
     throw new ProjectFileError('unsupported-zip', `The file is disk ${diskNumber} of a split zip`);
   }

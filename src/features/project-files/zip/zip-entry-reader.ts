@@ -8,7 +8,11 @@ import {
   LOCAL_HEADER_SIZE_BYTES,
   STORED_METHOD
 } from '@/features/project-files/zip/zip-format';
-import { createDataView, readExactRange } from '@/features/project-files/zip/zip-range';
+import {
+  assertSignature,
+  readExactRange,
+  readRecord
+} from '@/features/project-files/zip/zip-range';
 import { throwIfAborted, yieldToEventLoop } from '@/lib/long-task';
 import type { RandomAccessReader } from '@/platform/services/files';
 
@@ -50,12 +54,8 @@ async function readEntryData(
   reader: RandomAccessReader,
   entry: ZipEntry
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const header = createDataView(
-    await readExactRange(reader, entry.localHeaderOffset, LOCAL_HEADER_SIZE_BYTES)
-  );
-  if (header.getUint32(0, true) !== LOCAL_HEADER_SIGNATURE) {
-    throw new ProjectFileError('corrupt-zip', `The local header of ${entry.path} has no signature`);
-  }
+  const header = await readRecord(reader, entry.localHeaderOffset, LOCAL_HEADER_SIZE_BYTES);
+  assertSignature(header, LOCAL_HEADER_SIGNATURE, `The local header of ${entry.path}`);
   // No encoder adds a quarter to incompressible data, so this bounds the read by `sizeBytes`.
   assertWithinLimit('corrupt-zip', entry.compressedSizeBytes, entry.sizeBytes * 1.25 + 1024);
 

@@ -25,3 +25,27 @@ export async function readExactRange(
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
+
+export async function readRecord(
+  reader: RandomAccessReader,
+  offset: number,
+  length: number
+): Promise<DataView> {
+  return createDataView(await readExactRange(reader, offset, length));
+}
+
+/** Inexact above 2^53, which exceeds every limit. */
+export function readUint64(record: DataView, offset: number): number {
+  assertInRange(offset, 8, record.byteLength);
+  return record.getUint32(offset, true) + record.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+export function hasSignature(record: DataView, signature: number): boolean {
+  return record.byteLength >= 4 && record.getUint32(0, true) === signature;
+}
+
+export function assertSignature(record: DataView, signature: number, recordName: string): void {
+  if (!hasSignature(record, signature)) {
+    throw new ProjectFileError('corrupt-zip', `${recordName} has no signature`);
+  }
+}

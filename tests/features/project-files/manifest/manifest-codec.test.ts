@@ -1,15 +1,12 @@
 import { get, set } from 'es-toolkit/compat';
 import { randomUUID } from 'node:crypto';
 
-import { createTestAppServices } from '@tests/support/create-test-app-services';
-
-import { readProjectContent } from '../project-content';
 import {
   createProjectFile,
   editArchive,
   editManifest,
   expectImportRejection,
-  importFromBytes,
+  importProjectContent,
   readManifestJson
 } from '../project-file-fixtures';
 
@@ -30,12 +27,6 @@ function replaceManifest(text: string, encoding: BufferEncoding = 'utf8') {
   const content = new Uint8Array(Buffer.from(text, encoding));
 
   return editArchive(fileBytes, entries => (entries['manifest.json'] = content));
-}
-
-async function importContent(bytes: Uint8Array) {
-  const services = createTestAppServices();
-
-  return readProjectContent(services, await importFromBytes(services, bytes));
 }
 
 describe('rejection', () => {
@@ -105,9 +96,9 @@ describe('normalization', () => {
   it('reads a manifest saved with a byte order mark and CRLF line endings', async () => {
     const text = JSON.stringify(readManifestJson(fileBytes), null, 2).replaceAll('\n', '\r\n');
 
-    const content = await importContent(replaceManifest(`\ufeff${text}`));
+    const content = await importProjectContent(replaceManifest(`\ufeff${text}`));
 
-    expect(content).toEqual(await importContent(fileBytes));
+    expect(content).toEqual(await importProjectContent(fileBytes));
   });
 
   it.each([
@@ -119,13 +110,15 @@ describe('normalization', () => {
     ['gaps in pin numbers', { 'markup[0].pinNumber': 3, 'markup[1].pinNumber': 7 }],
     ['a pin number on a circle', { 'markup[2].pinNumber': 3 }]
   ])('imports the same project despite %s', async (_, valuesByPath) => {
-    expect(await importContent(setFields(valuesByPath))).toEqual(await importContent(fileBytes));
+    expect(await importProjectContent(setFields(valuesByPath))).toEqual(
+      await importProjectContent(fileBytes)
+    );
   });
 
   it('removes a part link from a mark that is not a pin', async () => {
     const partId = readManifestJson(fileBytes).parts[0].id;
 
-    const { states } = await importContent(setFields({ 'markup[2].partId': partId }));
+    const { states } = await importProjectContent(setFields({ 'markup[2].partId': partId }));
 
     expect(states[0].primary.marks[2]).toMatchObject({ kind: 'circle', partIndex: -1 });
   });
@@ -133,7 +126,7 @@ describe('normalization', () => {
   it('counts a repeated completed state once', async () => {
     const stateId = readManifestJson(fileBytes).states[1].id;
 
-    const { states } = await importContent(
+    const { states } = await importProjectContent(
       setFields({ 'guideRun.completedStateIds': [stateId, stateId.toUpperCase()] })
     );
 
@@ -141,7 +134,7 @@ describe('normalization', () => {
   });
 
   it('reads a run count of 0 as the first run', async () => {
-    const { run } = await importContent(setFields({ 'guideRun.runCount': 0 }));
+    const { run } = await importProjectContent(setFields({ 'guideRun.runCount': 0 }));
 
     expect(run?.runCount).toBe(1);
   });
@@ -151,14 +144,14 @@ describe('normalization', () => {
     async time => {
       const bytes = setFields({ 'project.createdAt': time });
 
-      const { createdAt } = await importContent(bytes);
+      const { createdAt } = await importProjectContent(bytes);
 
       expect(createdAt.toISOString()).toBe('2027-01-09T10:00:00.000Z');
     }
   );
 
   it('replaces the characters that SQLite cannot store', async () => {
-    const { title } = await importContent(setFields({ 'project.title': '\0Radio\ud83d' }));
+    const { title } = await importProjectContent(setFields({ 'project.title': '\0Radio\ud83d' }));
 
     expect(title).toBe('\ufffdRadio\ufffd');
   });
