@@ -3,6 +3,7 @@ import { persist } from 'zustand/middleware';
 
 export interface PreviewSettings {
   isCameraDenied: boolean;
+  isLargeTextEnabled: boolean;
   isMicrophoneDenied: boolean;
   isStorageFull: boolean;
   isWebcamEnabled: boolean;
@@ -10,6 +11,7 @@ export interface PreviewSettings {
 
 const DEFAULT_SETTINGS: PreviewSettings = {
   isCameraDenied: false,
+  isLargeTextEnabled: false,
   isMicrophoneDenied: false,
   isStorageFull: false,
   isWebcamEnabled: false

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/app';
 
 import { applyBrowserPatches } from './browser-patches';
+import { simulateFontScale } from './font-scale';
 import { APP_START_EVENT } from './preview-controls';
 import { usePreviewSettings } from './preview-settings';
 import { loadSampleProjects } from './samples/load-sample-projects';
@@ -17,6 +18,7 @@ export async function renderApp(): Promise<void> {
   const services = await createPreviewServices();
 
   applyBrowserPatches();
+  simulateFontScale();
   registerRootComponent(() => <App services={services} />);
 
   window.previewControls = {

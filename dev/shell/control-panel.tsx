@@ -67,6 +67,7 @@ export function ControlPanel({ controls }: ControlPanelProps): ReactNode {
         <SettingSwitch name="isCameraDenied" label="Deny camera" />
         <SettingSwitch name="isMicrophoneDenied" label="Deny microphone" />
         <SettingSwitch name="isStorageFull" label="Storage full" />
+        <SettingSwitch name="isLargeTextEnabled" label="Large text (200%)" />
       </div>
 
       <h2>Data</h2>
