@@ -2,6 +2,7 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 const getTextClassName = cva('', {
@@ -33,24 +34,38 @@ const getTextClassName = cva('', {
 
 type TextVariants = VariantProps<typeof getTextClassName>;
 
+// Like the system's own text styles, a larger style grows less.
+const MAX_FONT_SCALES: Partial<Record<NonNullable<TextVariants['variant']>, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  large: 1.8
+};
+
 export type Tone = NonNullable<TextVariants['tone']>;
 
 interface TextProps extends NativeTextProps, TextVariants {
   /** Gives every digit the same width, so that a timer does not shift as it counts. */
   isTabular?: boolean;
+  /** Can only lower the limit of `variant`. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
   variant,
   tone,
   isTabular,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
   style,
   ...props
 }: TextProps): ReactElement {
+  const variantMaxFontScale = MAX_FONT_SCALES[variant ?? 'body'] ?? MAX_FONT_SCALE;
+
   return (
     <NativeText
       className={mergeClassNames(getTextClassName({ variant, tone }), className)}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, variantMaxFontScale)}
       style={isTabular ? [styles.tabular, style] : style}
       {...props}
     />
