@@ -2,21 +2,16 @@ import { chunk } from 'es-toolkit/array';
 
 import type { AppServices } from '@/db/app-services';
 import { clearPendingPaths, getPendingPaths, insertPendingPaths } from '@/db/pending-deletions';
-import { runWithStorageReserve } from '@/db/storage-reserve';
+import { restoreStorageReserve, runWithStorageReserve } from '@/db/storage-reserve';
 import { executeTransaction, type Transaction, type TransactionCallback } from '@/db/transaction';
 import { mapSequentially, type TaskOptions } from '@/lib/long-task';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
 
 type StorageServices = Pick<AppServices, 'store' | 'files'>;
-type ProgressOptions = Pick<TaskOptions, 'onProgress'>;
+export type ProgressOptions = Pick<TaskOptions, 'onProgress'>;
 
 const DELETION_BATCH_SIZE = 100;
-
-/** Android restarted the activity during a write, and the startup cleanup deleted its files. */
-export class InterruptedWriteError extends Error {
-  override readonly name = 'InterruptedWriteError';
-}
 
 /** Never rejects: a path that cannot be deleted stays pending for the next launch. */
 export async function deletePendingFiles(
@@ -70,10 +65,9 @@ export async function commitWithFiles<TWritten>(
     const written = await runWithFreeSpaceCheck(files, writeFiles, requiredBytes);
     store.runTransaction(transaction => {
       const pendingCount = clearPendingPaths(transaction, paths);
+      // Android restarted the activity during the write, and the startup cleanup deleted its files.
       if (pendingCount < paths.length) {
-        throw new InterruptedWriteError(
-          `Only ${pendingCount} of ${paths.length} paths are still pending`
-        );
+        throw new Error(`Only ${pendingCount} of ${paths.length} paths are still pending`);
       }
       writeRows(transaction, written);
     });
@@ -100,6 +94,7 @@ export function commitDeletion<TResult>(
   return runWithStorageReserve(services.files, async () => {
     const result = services.store.runTransaction(deleteRows);
     await deleteObsoleteFiles(services, options);
+    await restoreStorageReserve(services.files);
     return result;
   });
 }

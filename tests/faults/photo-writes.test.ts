@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { commitDeletion } from '@/db/file-transactions';
 import type { PhotoSlot } from '@/db/schema/enums';
-import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
+import { savePendingShot } from '@/features/capture/pending-shot.service';
+import { takePendingShot } from '@/features/capture/shot-file.service';
 import { findShot, moveShot } from '@/features/capture/shot.repository';
 import { findPhoto } from '@/features/photos/photo.repository';
 import { appendStatesFromFiles } from '@/features/states/photo-import.service';
@@ -10,10 +11,12 @@ import { getSlotColumn } from '@/features/states/photo-slots';
 import { rotatePhotoClockwise, saveSlotPhoto } from '@/features/states/state-photo.service';
 import { runWithFreeSpaceCheck } from '@/platform/free-space';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
+import { getStoredStates } from '@tests/support/project-fixture';
+import { expectConsistentStorage } from '@tests/support/storage-consistency';
 import { createTestJpeg } from '@tests/support/test-images';
 
 import { expectAtomicity, type WriteOperation } from './atomicity';
-import { FAULTS } from './fault-injection';
+import { expectRecoveryAtEveryCall, FAULTS } from './fault-injection';
 import { createPopulatedDevice, type PopulatedDevice } from './populated-device';
 
 const JPEG = createTestJpeg({ width: 8, height: 8 });
@@ -22,12 +25,6 @@ function takePicture({ files, camera }: TestAppServices) {
   camera.queuedPictures.push(JPEG);
 
   return runWithFreeSpaceCheck(files, () => camera.takePicture());
-}
-
-async function captureState({ services, projectId }: PopulatedDevice) {
-  const destination = { projectId, followingStateCount: 1 };
-  const shot = await storePendingShot(services, await takePicture(services), destination);
-  await savePendingShot(services, shot);
 }
 
 async function changeSlot(
@@ -69,7 +66,6 @@ async function addTwoPhotos({ services, projectId }: PopulatedDevice) {
 }
 
 describe.each<WriteOperation>([
-  { name: 'a capture', run: captureState },
   {
     name: 'a move of a shot to a filled slot',
     run: device => changeSlot(device, 1, 'primary', 'tray')
@@ -89,4 +85,19 @@ describe.each<WriteOperation>([
   it.each(FAULTS)('is whole or absent after %s at any call', async fault => {
     await expectAtomicity(await createPopulatedDevice(), fault, operation);
   });
+});
+
+it.each(FAULTS)('saves a pending shot exactly once after %s at any call', async fault => {
+  const { services: device, projectId } = await createPopulatedDevice();
+  const expectedStateCount = getStoredStates(device).length + 1;
+  device.camera.queuedPictures.push(JPEG);
+  const shot = await takePendingShot(device, device.camera, { projectId, followingStateCount: 1 });
+
+  await expectRecoveryAtEveryCall(device, fault, services => ({
+    runOperation: () => savePendingShot(services, shot),
+    expectRecovery(nextServices) {
+      expect(getStoredStates(nextServices)).toHaveLength(expectedStateCount);
+      expectConsistentStorage(nextServices);
+    }
+  }));
 });

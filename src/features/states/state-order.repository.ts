@@ -1,4 +1,4 @@
-import { and, between, eq, gte, max, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, lte, max, or, sql } from 'drizzle-orm';
 
 import { states } from '@/db/schema/state-tables';
 import type { Transaction } from '@/db/transaction';
@@ -15,6 +15,28 @@ export function countStates(database: Database, projectId: string): number {
     .where(eq(states.projectId, projectId))
     .all();
   return (lastPosition ?? -1) + 1;
+}
+
+/**
+ * Returns the position for a photo that had `followingStateCount` states after it at `takenAt`.
+ * States created since then are not counted, so a photo that is saved late comes before them.
+ */
+export function getInsertPosition(
+  database: Database,
+  projectId: string,
+  { followingStateCount, takenAt }: { followingStateCount: number; takenAt: Date }
+): number {
+  // A `createdAt` in the future is from another phone, or from before the clock was set back.
+  const isOlder = or(lte(states.createdAt, takenAt), gt(states.createdAt, new Date()));
+  const precedingState = database
+    .select({ position: states.position })
+    .from(states)
+    .where(and(eq(states.projectId, projectId), isOlder))
+    .orderBy(desc(states.position))
+    .limit(1)
+    .offset(followingStateCount)
+    .get();
+  return (precedingState?.position ?? -1) + 1;
 }
 
 /** Adds `delta` to every position from `first` to `last` inclusive. */

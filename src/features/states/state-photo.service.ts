@@ -8,44 +8,53 @@ import { commitWithPhoto } from '@/features/photos/photo-file.service';
 import { findPhoto, insertPhoto, replacePhotoFile } from '@/features/photos/photo.repository';
 import { getSlotColumn } from '@/features/states/photo-slots';
 import { setSlotPhoto } from '@/features/states/slot.repository';
-import { countStates } from '@/features/states/state-order.repository';
+import { getInsertPosition } from '@/features/states/state-order.repository';
 import { getState, insertStates } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
 
-interface NewStatePhoto {
-  projectId: string;
+interface PhotoSource {
   /** A local image file, which is left in place unless `obsoletePaths` names it. */
   sourceUri: string;
-  /** The number of states that come after the new one. Defaults to 0. */
-  followingStateCount?: number;
-  /** Stored files to delete once the state is committed. */
+  /** Stored files to delete once the photo is committed. */
   obsoletePaths?: string[];
+}
+
+interface NewStatePhoto extends PhotoSource {
+  projectId: string;
+  /** The number of states that came after the new one at `takenAt`. Defaults to 0. */
+  followingStateCount?: number;
+  /** Defaults to now. */
+  takenAt?: Date;
 }
 
 /** Stores the image as the primary photo of a new state and returns the state's id. */
 export async function createStateFromPhoto(
   services: AppServices,
-  { projectId, sourceUri, followingStateCount = 0, obsoletePaths = [] }: NewStatePhoto
+  {
+    projectId,
+    sourceUri,
+    followingStateCount = 0,
+    takenAt = new Date(),
+    obsoletePaths = []
+  }: NewStatePhoto
 ): Promise<string> {
-  const stateId = services.crypto.createUuid();
   const photoId = services.crypto.createUuid();
+  const state = { id: services.crypto.createUuid(), primaryPhotoId: photoId, createdAt: takenAt };
   await commitWithPhoto(services, {
     sourceUri,
     writeRows(transaction, file) {
-      const position = countStates(transaction, projectId) - followingStateCount;
+      const position = getInsertPosition(transaction, projectId, { followingStateCount, takenAt });
       insertPhoto(transaction, { id: photoId, projectId, ...file });
-      insertStates(transaction, projectId, [{ id: stateId, primaryPhotoId: photoId }], position);
+      insertStates(transaction, projectId, [state], position);
       markFilesObsolete(transaction, obsoletePaths);
     }
   });
-  return stateId;
+  return state.id;
 }
 
-interface NewSlotPhoto {
+export interface SlotTarget {
   stateId: string;
   slot: PhotoSlot;
-  /** A local image file, which is left in place. */
-  sourceUri: string;
   /** The photo that the user agreed to delete, with its markup; null for an empty slot. */
   replacedPhotoId?: string | null;
 }
@@ -53,7 +62,7 @@ interface NewSlotPhoto {
 /** Stores the image in `slot`. Throws `PhotoChangedError` if that would delete another photo. */
 export function saveSlotPhoto(
   services: AppServices,
-  { stateId, slot, sourceUri, replacedPhotoId = null }: NewSlotPhoto
+  { stateId, slot, sourceUri, replacedPhotoId = null, obsoletePaths = [] }: SlotTarget & PhotoSource
 ): Promise<void> {
   return commitWithPhoto(services, {
     sourceUri,
@@ -63,6 +72,7 @@ export function saveSlotPhoto(
         throw new PhotoChangedError(`Expected ${replacedPhotoId} in ${slot}, found ${photoId}`);
       }
       setSlotPhoto(transaction, stateId, slot, { id: services.crypto.createUuid(), ...file });
+      markFilesObsolete(transaction, obsoletePaths);
     }
   });
 }

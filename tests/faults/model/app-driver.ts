@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import { commitDeletion } from '@/db/file-transactions';
 import type { GuideOrder, PhotoSlot } from '@/db/schema/enums';
-import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
+import { savePendingShot } from '@/features/capture/pending-shot.service';
+import { takePendingShot } from '@/features/capture/shot-file.service';
 import { findShot, moveShot } from '@/features/capture/shot.repository';
 import { findGuideProgress } from '@/features/guide/guide-progress.repository';
 import {
@@ -68,8 +69,10 @@ export class AppDriver implements ProjectOperations {
     const { services, store, projectId } = this;
     const followingStateCount = countStates(store.database, projectId) - position;
     services.camera.queuedPictures.push(createLabeledJpeg(photoLabel));
-    const pictureUri = await services.camera.takePicture();
-    const shot = await storePendingShot(services, pictureUri, { projectId, followingStateCount });
+    const shot = await takePendingShot(services, services.camera, {
+      projectId,
+      followingStateCount
+    });
     const stateId = await savePendingShot(services, shot);
     store.runTransaction(transaction => {
       updateStateText(transaction, stateId, { changeNote });

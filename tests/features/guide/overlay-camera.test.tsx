@@ -5,6 +5,7 @@ import { MarkupCanvas } from '@/features/markup/components/markup-canvas';
 import type { OptionalSlot } from '@/features/states/photo-slots';
 import { getStatePhotos } from '@/features/states/state.repository';
 import { createMark } from '@tests/support/factories';
+import { getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
 
@@ -151,11 +152,33 @@ describe('a shot', () => {
   it('leaves no file when it is discarded', async () => {
     const { services } = await openOverlay();
     await pressButton('Shutter');
-    await pressButton('Close');
+    await pressButton('Discard');
 
     await pressButton('Discard');
 
-    expect(services.storage.listCachePaths()).toEqual([]);
+    expectConsistentStorage(services);
+  });
+
+  it('stays in the project as an unsaved photo when its sheet is closed', async () => {
+    const { app, projectId } = await openOverlay();
+    await pressButton('Shutter');
+    await pressButton('Close');
+
+    await app.openScreen('Project', { projectId });
+
+    expect(screen.getByRole('button', { name: /1 unsaved photo/ })).toBeOnTheScreen();
+  });
+
+  it('can be saved to a slot of its state after a kill', async () => {
+    const { app } = await openOverlay();
+    await pressButton('Shutter');
+    const { services } = await app.relaunch();
+    await pressButton(/1 unsaved photo/);
+
+    await pressButton(/Tray/);
+
+    expect(getStoredStates(services)).toMatchObject([{ trayPhotoId: expect.any(String) }, {}]);
+    expectConsistentStorage(services);
   });
 
   it('keeps the camera open until the picture is taken', async () => {

@@ -7,8 +7,8 @@ import { commitDeletion } from '@/db/file-transactions';
 import type { PhotoSlot } from '@/db/schema/enums';
 import type { CapturedState } from '@/db/schema/state-tables';
 import { useQuery } from '@/db/use-query';
-import { createInsertionPoint } from '@/features/capture/insertion-point.repository';
-import type { ShotDestination } from '@/features/capture/pending-shot.service';
+import { createInsertionPoint } from '@/features/capture/shot-destination.repository';
+import type { ShotDestination } from '@/features/capture/shot-file.service';
 import {
   deleteShot,
   findLatestState,
@@ -18,7 +18,7 @@ import {
 } from '@/features/capture/shot.repository';
 import { resolveMergeConflict, resolveSlotConflict } from '@/features/states/slot-conflict';
 import type { MergeRecord } from '@/features/states/state-merge.repository';
-import { getState } from '@/features/states/state.repository';
+import { findState } from '@/features/states/state.repository';
 
 export interface CaptureSession {
   destination: ShotDestination;
@@ -55,7 +55,7 @@ export function useCaptureSession(projectId: string, insertPosition?: number): C
   const latestShot = useQuery(findShot, projectId, followingStateCount, savedShot.photoId);
 
   function selectShot(stateId: string): void {
-    setSavedShot({ photoId: getState(database, stateId).primaryPhotoId });
+    setSavedShot({ photoId: findState(database, stateId)?.primaryPhotoId });
   }
 
   const slotChange = useAsyncAction(async (shot: Shot, slot: PhotoSlot) => {

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
-import { useErrorReporter } from '@/components/hooks/use-error-reporter';
 import { useAppServices } from '@/db/app-services';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
 import type { CaptureSession } from '@/features/capture/hooks/use-capture-session';
-import { savePendingShot, storePendingShot } from '@/features/capture/pending-shot.service';
-import { takePicture } from '@/features/capture/take-picture';
+import { useShotSaver } from '@/features/capture/hooks/use-shot-saver';
+import { takePendingShot } from '@/features/capture/shot-file.service';
 import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 
 interface ShotQueue {
@@ -23,18 +22,20 @@ export function useShotQueue(
   { destination, selectShot }: CaptureSession
 ): ShotQueue {
   const services = useAppServices();
-  const reportError = useErrorReporter();
+  const saveShot = useShotSaver();
   const [pictureCount, setPictureCount] = useState(0);
   const [settledCount, setSettledCount] = useState(0);
   const lastSaveRef = useRef(Promise.resolve());
 
   const capture = useAsyncAction(async () => {
-    const pictureUri = await takePicture(services.files, camera);
-    const pendingShot = await storePendingShot(services, pictureUri, destination);
+    const shot = await takePendingShot(services, camera.getHandle(), destination);
     services.haptics.playHaptic('commit');
     setPictureCount(count => count + 1);
     lastSaveRef.current = lastSaveRef.current.then(async () => {
-      await savePendingShot(services, pendingShot).then(selectShot).catch(reportError);
+      const stateId = await saveShot(shot);
+      if (stateId !== null) {
+        selectShot(stateId);
+      }
       setSettledCount(count => count + 1);
     });
   });

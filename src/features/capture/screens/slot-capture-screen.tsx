@@ -7,14 +7,14 @@ import { useQuery } from '@/db/use-query';
 import { PhotoCamera } from '@/features/capture/components/photo-camera';
 import { ShutterStatus } from '@/features/capture/components/shutter-status';
 import { useCamera } from '@/features/capture/hooks/use-camera';
-import { takePicture } from '@/features/capture/take-picture';
+import { useShotSaver } from '@/features/capture/hooks/use-shot-saver';
+import { getSlotDestination } from '@/features/capture/shot-destination.repository';
+import { takePendingShot } from '@/features/capture/shot-file.service';
 import { getSlotColumn, SLOT_LABELS } from '@/features/states/photo-slots';
-import { saveSlotPhoto } from '@/features/states/state-photo.service';
 import { findState } from '@/features/states/state.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useDeferRemovalWhile } from '@/navigation/use-defer-removal-while';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
-import { discardCacheFile } from '@/platform/file-locations';
 
 // The camera cannot switch to a macro lens.
 const CLOSE_UP_HINT = 'For a sharp close-up, move back and zoom in';
@@ -30,15 +30,17 @@ export function SlotCaptureScreen({ route, navigation }: ScreenProps<'SlotCaptur
   const { stateId, slot } = route.params;
   const services = useAppServices();
   const camera = useCamera();
+  const saveShot = useShotSaver();
   const state = useQuery(findState, stateId);
   useRemoveScreenWhen(state === undefined);
 
   const capture = useAsyncAction(async () => {
-    const sourceUri = await takePicture(services.files, camera);
-    const replacedPhotoId = state?.[getSlotColumn(slot)];
-    await saveSlotPhoto(services, { stateId, slot, sourceUri, replacedPhotoId }).finally(() =>
-      discardCacheFile(services.files, sourceUri)
-    );
+    const destination = getSlotDestination(services.store.database, stateId);
+    const shot = await takePendingShot(services, camera.getHandle(), destination);
+    const target = { stateId, slot, replacedPhotoId: state?.[getSlotColumn(slot)] };
+    if ((await saveShot(shot, target)) === null) {
+      return;
+    }
     services.haptics.playHaptic('commit');
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -15,9 +15,9 @@ import { useQuery } from '@/db/use-query';
 import { CameraScreen } from '@/features/capture/components/camera-screen';
 import { TorchToggle } from '@/features/capture/components/header-toggle';
 import { ShutterButton } from '@/features/capture/components/shutter-button';
+import { UnsavedShotSheet } from '@/features/capture/components/unsaved-shot-sheet';
 import { useCamera } from '@/features/capture/hooks/use-camera';
 import { OpacitySlider } from '@/features/guide/components/opacity-slider';
-import { OverlayShotSheet } from '@/features/guide/components/overlay-shot-sheet';
 import { OverlayTarget } from '@/features/guide/components/overlay-target';
 import { useOverlayShot } from '@/features/guide/hooks/use-overlay-shot';
 import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
@@ -34,9 +34,8 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
   const { stateId, slot, stepNumber } = route.params;
   const { keyValueStorage } = useAppServices();
   const camera = useCamera();
-  const shot = useOverlayShot(camera, stateId);
-  const photos = useQuery(getStatePhotos, stateId);
-  const photo = photos[slot];
+  const { shot, isCapturing, takeShot, closeShot } = useOverlayShot(camera, stateId);
+  const photo = useQuery(getStatePhotos, stateId)[slot];
   const opacity = useSharedValue(getPreference(keyValueStorage, 'overlayOpacity'));
   const [rotationDegrees, setRotationDegrees] = useState<RotationDegrees>(0);
   const [isBlinking, setIsBlinking] = useState(false);
@@ -67,7 +66,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
       <OpacitySlider onChange={changeOpacity} />
       <View className="flex-row items-center gap-5 pb-2">
         <ToggleButton label="Blink" icon={Eye} isOn={isBlinking} onChange={setIsBlinking} />
-        <ShutterButton disabled={!isReady || shot.isBusy} onPress={shot.takeShot} />
+        <ShutterButton disabled={!isReady || isCapturing} onPress={takeShot} />
         <ToggleButton
           label="Markup"
           icon={PenLine}
@@ -101,7 +100,7 @@ export function OverlayCameraScreen({ route }: ScreenProps<'OverlayCamera'>): Re
           />
         )}
       </CameraScreen>
-      <OverlayShotSheet shot={shot} photos={photos} />
+      {shot && <UnsavedShotSheet shot={shot} title="Save photo as" onClose={closeShot} />}
     </>
   );
 }

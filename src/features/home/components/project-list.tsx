@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
+import { UnsavedShotCard } from '@/features/capture/components/unsaved-shot-card';
 import { InProgressCard, ProjectCard } from '@/features/home/components/project-card';
 import type { ProjectSummary } from '@/features/home/project-list.repository';
 
@@ -49,6 +50,7 @@ export function ProjectList({ projects, onRename }: ProjectListProps): ReactElem
       renderItem={renderItem}
       getItemType={getItemType}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+      ListHeaderComponent={<UnsavedShotCard className="mb-3" />}
       // An opened project moves to the top, and must not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -2,10 +2,8 @@ import { useErrorReporter } from '@/components/hooks/use-error-reporter';
 import { showConfirmDialog } from '@/components/ui/dialog';
 import { showProgressSnackbar, showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
-import { commitDeletion } from '@/db/file-transactions';
 import type { Project } from '@/db/schema/project-tables';
-import { deletePendingShots } from '@/features/capture/pending-shot.service';
-import { deleteProject } from '@/features/projects/project.repository';
+import { deleteProjectWithShots } from '@/features/capture/pending-shot.service';
 import { runWithCameraVideoCleanup } from '@/features/recording/recording-deletion.service';
 import type { TaskProgress } from '@/lib/long-task';
 
@@ -33,11 +31,8 @@ export function useProjectDeletion(): (project: Pick<Project, 'id' | 'title'>) =
     }
     try {
       await runWithCameraVideoCleanup(services, () =>
-        commitDeletion(services, transaction => deleteProject(transaction, id), {
-          onProgress: showDeletionProgress
-        })
+        deleteProjectWithShots(services, id, { onProgress: showDeletionProgress })
       );
-      await deletePendingShots(services.files, id);
       showSnackbar('Project deleted');
     } catch (error) {
       reportError(error);

@@ -8,6 +8,7 @@ import { StatusMessage } from '@/components/ui/status-view';
 import { useAppServices } from '@/db/app-services';
 import type { ProjectDirection } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
+import { UnsavedShotCard } from '@/features/capture/components/unsaved-shot-card';
 import { CaptureOptions } from '@/features/home/components/capture-options';
 import { FirstStateButton } from '@/features/home/components/first-state-button';
 import { PhotoStackIllustration } from '@/features/home/components/photo-stack-illustration';
@@ -66,6 +67,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
             <View className="gap-3">
               <ProjectOverview project={project} stateCount={stateCount} />
               <CaptureOptions projectId={projectId} />
+              <UnsavedShotCard projectId={projectId} />
               <VideoDraftCards projectId={projectId} />
             </View>
             {hasStates && <StateListHeading projectId={projectId} />}

@@ -1,0 +1,86 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { Spinner } from '@/components/ui/spinner';
+import { useAppServices } from '@/db/app-services';
+import { useQuery } from '@/db/use-query';
+import { SlotList } from '@/features/capture/components/slot-list';
+import { useUnsavedShotActions } from '@/features/capture/hooks/use-unsaved-shot-actions';
+import { findTargetState } from '@/features/capture/shot-destination.repository';
+import type { PendingShot } from '@/features/capture/shot-file.service';
+import { UnavailablePhoto } from '@/features/markup/components/unavailable-photo';
+import { resolveDocumentUri } from '@/platform/file-locations';
+
+interface UnsavedShotSheetProps {
+  shot: PendingShot;
+  /** Defaults to a title that names the shot's state. */
+  title?: string;
+  onClose: () => void;
+}
+
+/** Offers the slots of the shot's state, or a new state when it has none. Closing keeps the shot. */
+export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps): ReactElement {
+  const { files } = useAppServices();
+  const state = useQuery(findTargetState, shot.stateId);
+  const { saveToSlot, saveAsNewState, discardShot, isSaving } = useUnsavedShotActions(
+    shot,
+    onClose
+  );
+  const [isReadable, setIsReadable] = useState(true);
+
+  function keepShot(): void {
+    if (!isSaving) {
+      showSnackbar('Kept in the project as an unsaved photo');
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={title ?? (state ? `Photo for state ${state.position + 1}` : 'Unsaved photo')}
+      canSwipeToClose={!isSaving}
+      onClose={keepShot}
+    >
+      <View className="bg-background h-44 justify-center overflow-hidden rounded-lg">
+        {isReadable ? (
+          <Image
+            accessibilityLabel="The new photo"
+            source={{ uri: resolveDocumentUri(files, shot.path) }}
+            contentFit="contain"
+            cachePolicy="none"
+            enforceEarlyResizing
+            style={StyleSheet.absoluteFill}
+            onError={() => setIsReadable(false)}
+          />
+        ) : (
+          <UnavailablePhoto />
+        )}
+        {isSaving && <Spinner size="large" />}
+      </View>
+      {isReadable && state && (
+        <SlotList stateId={state.id} onSelect={slot => saveToSlot(state, slot)} />
+      )}
+      <SheetFooter>
+        {isReadable && !state && (
+          <Button
+            label="Save as a new state"
+            disabled={isSaving}
+            onPress={() => saveAsNewState()}
+          />
+        )}
+        <Button
+          label="Discard"
+          variant="danger"
+          disabled={isSaving}
+          onPress={() => discardShot()}
+        />
+      </SheetFooter>
+    </Sheet>
+  );
+}

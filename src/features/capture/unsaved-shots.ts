@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+import type { PendingShot } from '@/features/capture/shot-file.service';
+
+/** The pending shots that wait for the user to save or discard them. */
+export const useUnsavedShotStore = create<{ shots: PendingShot[] }>(() => ({ shots: [] }));
+
+export function addUnsavedShot(shot: PendingShot): void {
+  removeUnsavedShot(shot);
+  useUnsavedShotStore.setState(({ shots }) => ({ shots: [...shots, shot] }));
+}
+
+export function removeUnsavedShot({ path }: PendingShot): void {
+  useUnsavedShotStore.setState(({ shots }) => ({
+    shots: shots.filter(shot => shot.path !== path)
+  }));
+}
+
+export function clearUnsavedShots(): void {
+  useUnsavedShotStore.setState({ shots: [] });
+}

@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { openCamera } from '@tests/features/capture/open-camera';
+import { openStateEditor } from '@tests/features/states/open-state-editor';
+import { createProject } from '@tests/support/factories';
+import { failCalls } from '@tests/support/fail-calls';
+import { getStoredStates } from '@tests/support/project-fixture';
+import { expectConsistentStorage } from '@tests/support/storage-consistency';
+import { pressButton, selectMenuItem } from '@tests/support/user-actions';
+
+const CARD_NAME = /1 unsaved photo/;
+
+describe('a Photo capture shot whose save fails', () => {
+  async function failShot() {
+    const camera = await openCamera();
+    failCalls(camera.services, 'decodeImage');
+    await pressButton('Shutter');
+    expect(screen.getByText('This photo is not saved yet')).toBeOnTheScreen();
+    await pressButton('OK');
+    await pressButton('Close');
+
+    return camera;
+  }
+
+  it('can be saved as a new state later', async () => {
+    const { services } = await failShot();
+    await pressButton(CARD_NAME);
+
+    await pressButton('Save as a new state');
+
+    expect(getStoredStates(services)).toHaveLength(1);
+    expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
+  });
+
+  it('is shown as damaged when it cannot be decoded', async () => {
+    await failShot();
+    await pressButton(CARD_NAME);
+
+    act(() => screen.UNSAFE_getByType(Image).props.onError());
+
+    expect(screen.getByText('This photo cannot be shown')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save as a new state' })).toBeNull();
+  });
+
+  it('is not offered in another project', async () => {
+    const { app, services } = await failShot();
+    const otherProject = await act(async () => createProject(services, { title: 'Keypad' }));
+
+    await app.openScreen('Project', { projectId: otherProject.id });
+
+    expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
+  });
+
+  it('is not offered after its project is deleted', async () => {
+    const { services } = await failShot();
+    await pressButton('Desk radio');
+    act(() => createProject(services, { title: 'Keypad' }));
+    await selectMenuItem('Project options', 'Delete project');
+
+    await pressButton('Delete project');
+
+    await screen.findByRole('button', { name: 'Keypad' });
+    expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
+  });
+});
+
+it('replaces a photo with a slot camera shot after a kill only once the user confirms', async () => {
+  const { app, state } = await openStateEditor();
+  jest.spyOn(app.services.images, 'decodeImage').mockReturnValue(new Promise(() => undefined));
+  await pressButton('Replace');
+  await pressButton('Take photo');
+  await pressButton('Shutter');
+  const { services } = await app.relaunch();
+  await pressButton(CARD_NAME);
+  await pressButton(/Primary/);
+  expect(getStoredStates(services)[0].primaryPhotoId).toBe(state.primaryPhotoId);
+
+  await pressButton('Replace');
+
+  expect(getStoredStates(services)[0].primaryPhotoId).not.toBe(state.primaryPhotoId);
+  expectConsistentStorage(services);
+});
