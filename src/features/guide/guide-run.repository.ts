@@ -85,14 +85,19 @@ export function resetGuideRun(transaction: Transaction, projectId: string): void
     .run();
 }
 
-/** Continues from step 1 of `order`. A run that has a completed step is reset first. */
+/** True when a step is complete or a part is checked. */
+export function hasRunProgress(run: GuideRunSnapshot | undefined): boolean {
+  return run !== undefined && run.completedStateIds.length + run.checkedPartIds.length > 0;
+}
+
+/** Continues from step 1 of `order`. A run that has progress is reset first. */
 export function changeGuideOrder(
   transaction: Transaction,
   projectId: string,
   order: GuideOrder
 ): void {
   const { id } = getStartedRun(transaction, projectId);
-  if (findGuideProgress(transaction, projectId)?.completedCount) {
+  if (hasRunProgress(findGuideRunSnapshot(transaction, projectId))) {
     resetGuideRun(transaction, projectId);
   }
   startGuideRun(transaction, { id, projectId, order });
@@ -138,17 +143,13 @@ export function findGuideRunSnapshot(
 /** Inserts the run of a project that has none. The ids must be those of the project's rows. */
 export function restoreGuideRun(
   transaction: Transaction,
-  {
-    completedStateIds,
-    checkedPartIds,
-    ...run
-  }: GuideRunSnapshot & Pick<GuideRun, 'id' | 'projectId'>
+  snapshot: GuideRunSnapshot & Pick<GuideRun, 'id' | 'projectId'>
 ): void {
+  const { completedStateIds, checkedPartIds, ...run } = snapshot;
   const now = new Date();
-  const hasProgress = completedStateIds.length > 0 || checkedPartIds.length > 0;
   transaction
     .insert(guideRuns)
-    .values({ ...run, startedAt: hasProgress ? now : null })
+    .values({ ...run, startedAt: hasRunProgress(snapshot) ? now : null })
     .run();
   const guideRunId = run.id;
   const stepRows = completedStateIds.map(stateId => ({ stateId, guideRunId, completedAt: now }));

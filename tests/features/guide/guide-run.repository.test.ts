@@ -97,7 +97,17 @@ describe('changeGuideOrder', () => {
     expect(getProgress()).toMatchObject({ order: 'forward', completedCount: 0, runCount: 2 });
   });
 
-  it('keeps the runCount of a run without a completed step', () => {
+  it('clears a part that was checked before any step was complete', () => {
+    const { store, projectId, states } = createGuide({ order: 'forward', completedCount: 0 });
+    const partId = states[0].parts[0].id;
+    store.runTransaction(transaction => setPartChecked(transaction, projectId, partId, true));
+
+    store.runTransaction(transaction => changeGuideOrder(transaction, projectId, 'reverse'));
+
+    expect(findGuideRunSnapshot(store.database, projectId)?.checkedPartIds).toEqual([]);
+  });
+
+  it('keeps the runCount of a run without progress', () => {
     const { store, projectId, getProgress } = createGuide({ completedCount: 0 });
 
     store.runTransaction(transaction => changeGuideOrder(transaction, projectId, 'forward'));

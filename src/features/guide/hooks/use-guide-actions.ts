@@ -5,10 +5,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import type { MenuAction } from '@/components/ui/action-menu';
 import { showConfirmDialog } from '@/components/ui/dialog';
+import { useAppServices } from '@/db/app-services';
 import type { Transaction } from '@/db/transaction';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import {
   changeGuideOrder,
+  findGuideRunSnapshot,
+  hasRunProgress,
   resetGuideRun,
   undoLastStep
 } from '@/features/guide/guide-run.repository';
@@ -20,6 +23,7 @@ type GuideActions = Record<'undoAction' | 'changeOrderAction' | 'resetAction', M
 
 /** Returns the actions that move the run backwards. Calls `onRunChange` when one is saved. */
 export function useGuideActions(progress: GuideProgress, onRunChange?: () => void): GuideActions {
+  const { store } = useAppServices();
   const runTransaction = useTransaction();
   const { projectId, status } = progress;
 
@@ -32,7 +36,7 @@ export function useGuideActions(progress: GuideProgress, onRunChange?: () => voi
   async function changeOrder(): Promise<void> {
     const order = progress.order === 'forward' ? 'reverse' : 'forward';
     const isConfirmed =
-      progress.completedCount === 0 ||
+      !hasRunProgress(findGuideRunSnapshot(store.database, projectId)) ||
       (await showConfirmDialog({
         title: `Start again in ${order} order?`,
         message: RESET_MESSAGE,
