@@ -123,6 +123,20 @@ describe('parts', () => {
     expect(getStoredStates(services)[0].parts).toEqual([]);
   });
 
+  it('keeps the pin links of a new part while its name is retyped', async () => {
+    const { services, state } = await openStateEditor();
+    await pressButton('Add part');
+    typeText('Part name', 'Lid');
+    await advanceTime(500);
+    const pin = { pinNumber: 1, partId: getStoredStates(services)[0].parts[0].id };
+    act(() => void createMark(services, state.primaryPhotoId, pin));
+
+    typeText('Part name', '');
+    await advanceTime(500);
+
+    expect(getMarks(services.store.database, state.primaryPhotoId)).toMatchObject([pin]);
+  });
+
   it('keeps the name of a part whose name field is cleared', async () => {
     const { services } = await openStateEditor([{ parts: [{ name: 'Lid' }] }]);
     await pressButton('Edit 1 × Lid');

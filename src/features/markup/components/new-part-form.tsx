@@ -1,22 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SheetFooter } from '@/components/ui/sheet-footer';
-import { Stepper } from '@/components/ui/stepper';
-import { TextField } from '@/components/ui/text-field';
+import type { TextInputProps } from '@/components/ui/text-input';
 import { useAppServices } from '@/db/app-services';
-import { MAX_PART_NAME_LENGTH, MAX_PART_QUANTITY } from '@/db/schema/limits';
 import type { NewPart } from '@/features/markup/hooks/use-markup-editor';
+import { PartFields } from '@/features/parts/components/part-fields';
 import { PartNameSuggestions } from '@/features/parts/components/part-name-suggestions';
 
 interface NewPartFormProps {
+  nameInputRef: TextInputProps['ref'];
   onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (part: NewPart) => void;
 }
 
-export function NewPartForm({ onDirtyChange, onSubmit }: NewPartFormProps): ReactElement {
+export function NewPartForm({
+  nameInputRef,
+  onDirtyChange,
+  onSubmit
+}: NewPartFormProps): ReactElement {
   const { crypto } = useAppServices();
   // The id is fixed, so a second submission saves the same part again.
   const [id] = useState(() => crypto.createUuid());
@@ -37,26 +40,16 @@ export function NewPartForm({ onDirtyChange, onSubmit }: NewPartFormProps): Reac
 
   return (
     <>
-      <View className="flex-row items-end gap-2">
-        <TextField
-          label="New part"
-          placeholder="Name"
-          value={name}
-          maxLength={MAX_PART_NAME_LENGTH}
-          enterKeyHint="done"
-          onChangeText={changeName}
-          onSubmitEditing={submitForm}
-          className="flex-1"
-        />
-        <Stepper
-          label="Quantity"
-          value={quantity}
-          min={1}
-          max={MAX_PART_QUANTITY}
-          className="py-px"
-          onChange={setQuantity}
-        />
-      </View>
+      <PartFields
+        ref={nameInputRef}
+        label="New part"
+        value={name}
+        enterKeyHint="done"
+        quantity={quantity}
+        onChangeText={changeName}
+        onQuantityChange={setQuantity}
+        onSubmitEditing={submitForm}
+      />
       <PartNameSuggestions partId={id} text={name} onSelect={changeName} />
       <SheetFooter>
         <Button label="Add part" icon={Plus} disabled={!hasName} onPress={submitForm} />

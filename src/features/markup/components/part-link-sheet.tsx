@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/card';
 import { showDiscardDialog } from '@/components/ui/dialog';
@@ -21,6 +22,7 @@ interface PartLinkSheetProps {
 
 export function PartLinkSheet({ editor, pin, parts, onClose }: PartLinkSheetProps): ReactElement {
   const [isFormDirty, setIsFormDirty] = useState(false);
+  const nameInputRef = useRef<TextInput>(null);
 
   function linkToPart(partId: string | null): void {
     if (editor.linkPin(pin.id, partId)) {
@@ -46,6 +48,7 @@ export function PartLinkSheet({ editor, pin, parts, onClose }: PartLinkSheetProp
       title={`Part for pin ${pin.pinNumber}`}
       canSwipeToClose={!isFormDirty}
       onClose={requestClose}
+      onOpened={parts.length === 0 ? () => nameInputRef.current?.focus() : undefined}
     >
       <Text tone="muted">Each new pin takes the part and colour of the one before it.</Text>
       {parts.length > 0 && (
@@ -68,7 +71,11 @@ export function PartLinkSheet({ editor, pin, parts, onClose }: PartLinkSheetProp
           />
         </Card>
       )}
-      <NewPartForm onDirtyChange={setIsFormDirty} onSubmit={linkToNewPart} />
+      <NewPartForm
+        nameInputRef={nameInputRef}
+        onDirtyChange={setIsFormDirty}
+        onSubmit={linkToNewPart}
+      />
     </Sheet>
   );
 }

@@ -37,22 +37,13 @@ export function PinBadge({ pin }: { pin: Pin }): ReactElement {
   );
 }
 
-/** The pins of one part, two to a line, for the leading edge of its row. */
-export function PinBadges({ pins }: { pins: Pin[] }): ReactElement | null {
-  if (pins.length === 0) {
-    return null;
-  }
+/** At most `MAX_BADGE_COUNT` badges, the last of which counts any remaining pins. */
+export function PinBadges({ pins }: { pins: Pin[] }): ReactElement {
   const visiblePins = pins.length > MAX_BADGE_COUNT ? pins.slice(0, MAX_BADGE_COUNT - 1) : pins;
   const overflowCount = pins.length - visiblePins.length;
-  const numbers = pins.map(pin => pin.pinNumber).join(', ');
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${pins.length === 1 ? 'Pin' : 'Pins'} ${numbers}`}
-      className={mergeClassNames('flex-row flex-wrap gap-0.5', pins.length > 2 && 'w-14')}
-    >
+    <View className="flex-row flex-wrap justify-center gap-0.5">
       {visiblePins.map(pin => (
         <PinBadge key={pin.id} pin={pin} />
       ))}

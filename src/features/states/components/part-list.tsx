@@ -10,7 +10,6 @@ import { revokeSnackbarAction, showSnackbar, type SnackbarAction } from '@/compo
 import { Text } from '@/components/ui/text';
 import { useAppServices } from '@/db/app-services';
 import { useQuery } from '@/db/use-query';
-import { PinBadges } from '@/features/markup/components/pin-badge';
 import { getLinkedPins } from '@/features/markup/markup.repository';
 import { PartEditor, type EditablePart } from '@/features/parts/components/part-editor';
 import {
@@ -20,6 +19,7 @@ import {
 } from '@/features/parts/part-deletion.repository';
 import { formatPartLabel } from '@/features/parts/part-label';
 import { findPartStateId, getParts } from '@/features/parts/part.repository';
+import { PartPins } from '@/features/states/components/part-pins';
 import { clearInvalidPinLinks } from '@/features/states/slot.repository';
 
 export function PartList({ stateId }: { stateId: string }): ReactElement {
@@ -73,6 +73,7 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
           {part.id === editedPartId ? (
             <PartEditor
               part={part}
+              hasPins={pins.some(pin => pin.partId === part.id)}
               onAddNext={addPart}
               onDelete={() => removePart(part.id)}
               onDone={() => setRequestedPartId(undefined)}
@@ -83,7 +84,7 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
               subtitle={part.note}
               aria-label={`Edit ${formatPartLabel(part)}`}
               accessibilityHint={part.note ?? undefined}
-              leading={<PinBadges pins={pins.filter(pin => pin.partId === part.id)} />}
+              leading={<PartPins partId={part.id} statePins={pins} />}
               trailing={<Text variant="bodyStrong">× {part.quantity}</Text>}
               onPress={() => setRequestedPartId(part.id)}
             />
