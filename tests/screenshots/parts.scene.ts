@@ -12,6 +12,7 @@ import {
   getVisibleText
 } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 
 async function scrollToParts(page: Page) {
   await getButton(page, 'Add part').evaluate(button => button.scrollIntoView());
@@ -40,6 +41,7 @@ test('part entry and all parts', async ({ page }) => {
     await scrollToParts(page);
     await captureScreen(page, 'parts/label-entry');
 
+    await disableSnackbarTimeout(page);
     await clickButton(page, 'Edit 1 × Speaker');
     await clickButton(page, 'Delete part');
     await captureScreen(page, 'parts/deleted');

@@ -9,6 +9,7 @@ import {
   getVisibleText
 } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 async function addPhotos(page: Page, buffers: Buffer[]) {
@@ -31,6 +32,7 @@ test('add photos from files', async ({ page }) => {
   await getVisibleText(page, '33%').waitFor();
   await captureScreen(page, 'photo-import/progress');
 
+  await disableSnackbarTimeout(page);
   await resumeImport();
   await getVisibleText(page, '3 photos added').waitFor();
   await captureScreen(page, 'photo-import/added');

@@ -1,7 +1,7 @@
 import { test } from '@tests/e2e/support/fixtures';
 import { openSampleState } from '@tests/e2e/support/markup-actions';
 import { openAppWithSamples } from '@tests/e2e/support/preview-actions';
-import { clickButton, getButton } from '@tests/e2e/support/user-actions';
+import { clickButton, clickMenuItem, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 
 test('state editor', async ({ page }) => {
@@ -28,7 +28,7 @@ test('state editor', async ({ page }) => {
   await test.step('state actions', async () => {
     await clickButton(page, 'State options');
     await captureScreen(page, 'states/state-menu');
-    await page.getByRole('menuitem', { name: 'Move parts to previous state' }).click();
+    await clickMenuItem(page, 'Move parts to previous state');
     await captureScreen(page, 'states/move-parts');
     await clickButton(page, 'Cancel');
   });

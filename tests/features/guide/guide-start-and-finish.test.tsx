@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@tests/support/user-actions';
+import { pressButton, pressControl, selectMenuItem } from '@tests/support/user-actions';
 
 import { createGuide } from './guide-fixture';
-import { renderGuide, selectGuideOption } from './render-guide';
+import { renderGuide } from './render-guide';
 
 function listPartLabels() {
   return screen.getAllByText(/ × /).map(text => text.props.children);
@@ -90,7 +90,7 @@ describe('after a run', () => {
   it('reopens the final step with Undo last step', async () => {
     const app = await renderGuide(createGuide({ completedCount: 3 }));
 
-    await selectGuideOption('Undo last step');
+    await selectMenuItem('Guide options', 'Undo last step');
 
     expect(app.getHeaderTitle()).toBe('Step 3 of 3');
   });
@@ -113,22 +113,34 @@ describe('after a run', () => {
     expect(screen.queryByText('Not ticked off')).not.toBeOnTheScreen();
   });
 
-  it('lists the unchecked parts when one was checked', async () => {
-    await renderGuide(createGuide({ completedCount: 2 }));
+  async function finishWithCheckedCover() {
+    const app = await renderGuide(createGuide({ completedCount: 2 }));
     await pressControl('checkbox', '1 × Cover');
-
     await pressButton('Done, next');
+
+    return app;
+  }
+
+  it('lists the unchecked parts when one was checked', async () => {
+    await finishWithCheckedCover();
 
     expect(listPartLabels()).toEqual(['1 × Battery', '2 × Screw']);
   });
 
   it('opens the step of an unchecked part', async () => {
-    const app = await renderGuide(createGuide({ completedCount: 2 }));
-    await pressControl('checkbox', '1 × Cover');
-    await pressButton('Done, next');
+    const app = await finishWithCheckedCover();
 
     await pressButton(/Step 2 · Bag B/);
 
     expect(app.getHeaderTitle()).toBe('Step 2 of 3');
+  });
+
+  it("returns to the summary on Back from an unchecked part's step", async () => {
+    const app = await finishWithCheckedCover();
+    await pressButton(/Step 2 · Bag B/);
+
+    await app.goBack();
+
+    expect(screen.getByRole('heading', { name: 'Not ticked off' })).toBeOnTheScreen();
   });
 });

@@ -68,7 +68,10 @@ describe('photos', () => {
 
     await pressButton('Before: photo of step 1');
 
-    expect(app.getRoute().params).toEqual({ photoId: guide.states[2].primaryPhotoId });
+    expect(app.getRoute().params).toEqual({
+      photoId: guide.states[2].primaryPhotoId,
+      title: 'Before step 2'
+    });
   });
 
   it("plays a state's video from the time of its frame", async () => {
@@ -124,6 +127,21 @@ describe('parts', () => {
 
     expect(screen.getByRole('tab', { name: 'Detail 1' })).toBeSelected();
     expect(screen.getAllByLabelText('Pin 2')[0]).toBeSelected();
+  });
+
+  it('names the photo of a pin that is not on the visible photo', async () => {
+    await renderGuide(createGuideWithPins());
+
+    expect(screen.getByRole('button', { name: /1 × Screw/ })).toHaveTextContent(/Detail 1/);
+    expect(screen.getByRole('button', { name: /1 × Cover/ })).not.toHaveTextContent(/Primary/);
+  });
+
+  it('checks a part without pins when its row is pressed', async () => {
+    await renderGuide(createGuide({ completedCount: 1 }));
+
+    await pressButton(/1 × Battery/);
+
+    expect(screen.getByRole('checkbox', { name: '1 × Battery' })).toBeChecked();
   });
 
   it("highlights a pin's row", async () => {

@@ -8,7 +8,7 @@ import { createState } from '@tests/support/factories';
 import { advanceTime, pressButton } from '@tests/support/user-actions';
 
 import { createGuide } from './guide-fixture';
-import { renderGuide, selectGuideOption } from './render-guide';
+import { renderGuide } from './render-guide';
 
 async function swipePhoto(translationX: number) {
   act(() =>
@@ -133,49 +133,6 @@ describe('viewing other steps', () => {
     await renderGuide(guide);
 
     expect(screen.getByRole('button', { name: 'Step 2, done' })).toBeOnTheScreen();
-  });
-});
-
-describe('the menu', () => {
-  it.each(['Reset guide', 'Change order'])(
-    'keeps the progress when %s is cancelled',
-    async label => {
-      const guide = createGuide({ completedCount: 1 });
-      await renderGuide(guide);
-      await selectGuideOption(label);
-
-      await pressButton('Cancel');
-
-      expect(guide.getProgress()).toMatchObject({ order: 'reverse', completedCount: 1 });
-    }
-  );
-
-  it('resets an unfinished run after confirmation', async () => {
-    await renderGuide(createGuide({ completedCount: 1 }));
-    await selectGuideOption('Reset guide');
-
-    await pressButton('Reset');
-
-    expect(screen.getByText('Run 2 · 0% done')).toBeOnTheScreen();
-  });
-
-  it('starts again in the other order after confirmation', async () => {
-    await renderGuide(createGuide({ completedCount: 1 }));
-    await selectGuideOption('Change order');
-
-    await pressButton('Change order');
-
-    expect(screen.getByText('Forward · 0%')).toBeOnTheScreen();
-  });
-
-  it('edits the viewed state', async () => {
-    const guide = createGuide({ completedCount: 1 });
-    const stateId = guide.states[0].id;
-    const app = await renderGuide(guide, stateId);
-
-    await selectGuideOption('Edit state');
-
-    expect(app.getRoute()).toMatchObject({ name: 'StateEditor', params: { stateId } });
   });
 });
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { renderApp } from '@tests/support/render-app';
-import { pressButton, pressControl } from '@tests/support/user-actions';
 
 import type { createGuide } from './guide-fixture';
 
@@ -11,11 +10,6 @@ export async function renderGuide(guide: ReturnType<typeof createGuide>, stateId
   await app.openScreen('Guide', { projectId: guide.projectId, stateId });
 
   return app;
-}
-
-export async function selectGuideOption(label: string) {
-  await pressButton('Guide options');
-  await pressControl('menuitem', label);
 }
 
 /** Returns the paths, relative to the document directory, that photo views have loaded. */

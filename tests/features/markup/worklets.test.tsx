@@ -2,6 +2,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { drawMarkup } from '@/features/markup/drawing/draw-markup';
 import { drawHandles, drawSelectionBox } from '@/features/markup/drawing/draw-selection';
+import { createGuide } from '@tests/features/guide/guide-fixture';
+import { renderGuide } from '@tests/features/guide/render-guide';
 
 import { openEditor } from './open-editor';
 
@@ -32,4 +34,21 @@ it.each([
   await openEditor();
 
   expect(listUncallableNames(getByGestureTestId(testId).handlers)).toEqual(expectedNames);
+});
+
+it("handles the viewer's double tap with worklets only", async () => {
+  const { app, photoId } = await openEditor();
+
+  await app.openScreen('PhotoViewer', { photoId });
+
+  expect(listUncallableNames(getByGestureTestId('photo-double-tap').handlers)).toEqual([]);
+});
+
+it("handles the guide's swipe with worklets, apart from its scheduled callback", async () => {
+  await renderGuide(createGuide({ completedCount: 0 }));
+
+  expect(listUncallableNames(getByGestureTestId('step-swipe').handlers)).toEqual([
+    'scheduleOnRN',
+    'onSelectStep'
+  ]);
 });

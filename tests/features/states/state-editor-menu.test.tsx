@@ -4,16 +4,11 @@ import { getMarks } from '@/features/markup/markup.repository';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
 import { createMark } from '@tests/support/factories';
 import { getStoredStates } from '@tests/support/project-fixture';
-import { pressButton, pressControl } from '@tests/support/user-actions';
+import { pressButton, selectMenuItem } from '@tests/support/user-actions';
 
 const COVER = { changeNote: 'Cover', containerLabel: 'Bag A', parts: [{ name: 'Cover' }] };
 const BATTERY = { changeNote: 'Battery', containerLabel: 'Bag B', parts: [{ name: 'Battery' }] };
 const EMPTY = { changeNote: null, containerLabel: null, parts: [] };
-
-async function selectStateOption(name: string) {
-  await pressButton('State options');
-  await pressControl('menuitem', name);
-}
 
 it('shows the previous state', async () => {
   const { app } = await openStateEditor([COVER, BATTERY]);
@@ -27,7 +22,7 @@ it('shows the previous state', async () => {
 it('leaves the screen when its state is deleted', async () => {
   const { app } = await openStateEditor();
 
-  await selectStateOption('Delete state');
+  await selectMenuItem('State options', 'Delete state');
   await pressButton('Delete state');
 
   expect(app.getRoute().name).toBe('Projects');
@@ -37,7 +32,7 @@ it('keeps the labels of later states when a state is deleted', async () => {
   const { services } = await openStateEditor([COVER, BATTERY]);
   await pressButton('Previous state');
 
-  await selectStateOption('Delete state');
+  await selectMenuItem('State options', 'Delete state');
   await pressButton('Delete state');
 
   expect(getStoredStates(services)).toMatchObject([{ position: 0, containerLabel: 'Bag B' }]);
@@ -46,7 +41,7 @@ it('keeps the labels of later states when a state is deleted', async () => {
 it('uses a state as the free detail of the previous state', async () => {
   const { services, state } = await openStateEditor([{ slots: ['detail1'] }, BATTERY]);
 
-  await selectStateOption('Use as detail of previous state');
+  await selectMenuItem('State options', 'Use as detail of previous state');
 
   expect(getStoredStates(services)).toMatchObject([
     { ...BATTERY, detail2PhotoId: state.primaryPhotoId }
@@ -56,7 +51,7 @@ it('uses a state as the free detail of the previous state', async () => {
 it('shows the moved photo in the previous state', async () => {
   const { app } = await openStateEditor(2);
 
-  await selectStateOption('Use as tray of previous state');
+  await selectMenuItem('State options', 'Use as tray of previous state');
 
   expect(app.getHeaderTitle()).toBe('State 1 of 1');
   expect(screen.getByRole('tab', { name: 'Tray' })).toBeSelected();
@@ -65,7 +60,7 @@ it('shows the moved photo in the previous state', async () => {
 it('refuses to merge a state that has other photos', async () => {
   const { services } = await openStateEditor([{}, { slots: ['tray'] }]);
 
-  await selectStateOption('Use as tray of previous state');
+  await selectMenuItem('State options', 'Use as tray of previous state');
 
   expect(screen.getByText('This state has other photos')).toBeOnTheScreen();
   expect(getStoredStates(services)).toHaveLength(2);
@@ -75,7 +70,7 @@ describe('Move parts to previous state', () => {
   it('overwrites nothing in the previous state', async () => {
     const { services } = await openStateEditor([COVER, BATTERY]);
 
-    await selectStateOption('Move parts to previous state');
+    await selectMenuItem('State options', 'Move parts to previous state');
     await pressButton('Move for this state');
 
     expect(getStoredStates(services)).toMatchObject([
@@ -91,7 +86,7 @@ describe('Move parts to previous state', () => {
   it('empties the note field on the screen', async () => {
     await openStateEditor([EMPTY, BATTERY]);
 
-    await selectStateOption('Move parts to previous state');
+    await selectMenuItem('State options', 'Move parts to previous state');
     await pressButton('Move for this state');
 
     expect(screen.getByLabelText('Change note')).toHaveDisplayValue('');
@@ -100,7 +95,7 @@ describe('Move parts to previous state', () => {
   it('moves the content of all states back by one', async () => {
     const { services } = await openStateEditor([EMPTY, COVER, BATTERY]);
 
-    await selectStateOption('Move parts to previous state');
+    await selectMenuItem('State options', 'Move parts to previous state');
     await pressButton('Move for all states');
 
     expect(getStoredStates(services)).toMatchObject([COVER, BATTERY, EMPTY]);
@@ -111,7 +106,7 @@ describe('Move parts to previous state', () => {
     const pin = { pinNumber: 1, partId: state.parts[0].id };
     act(() => void createMark(services, state.primaryPhotoId, pin));
 
-    await selectStateOption('Move parts to previous state');
+    await selectMenuItem('State options', 'Move parts to previous state');
     await pressButton('Move for this state');
 
     expect(getMarks(services.store.database, state.primaryPhotoId)).toMatchObject([

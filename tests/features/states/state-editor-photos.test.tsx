@@ -8,12 +8,7 @@ import { createMark } from '@tests/support/factories';
 import { getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 import { createTestPng } from '@tests/support/test-images';
-import { pressButton, pressControl } from '@tests/support/user-actions';
-
-async function selectPhotoOption(name: string) {
-  await pressButton('Photo options');
-  await pressControl('menuitem', name);
-}
+import { pressButton, pressControl, selectMenuItem } from '@tests/support/user-actions';
 
 async function replaceWithCamera() {
   await pressButton('Replace');
@@ -78,7 +73,7 @@ it('deletes the files of a replaced photo', async () => {
 
 it('makes the replacement of the cover photo the cover', async () => {
   const { services, state } = await openStateEditor();
-  await selectPhotoOption('Use as project cover');
+  await selectMenuItem('Photo options', 'Use as project cover');
 
   await replaceWithCamera();
 
@@ -124,7 +119,7 @@ it('swaps a detail photo with the primary photo', async () => {
   const { services, state } = await openStateEditor([{ slots: ['detail1'] }]);
   await pressControl('tab', 'Detail 1');
 
-  await selectPhotoOption('Swap with primary');
+  await selectMenuItem('Photo options', 'Swap with primary');
 
   expect(getStoredStates(services)).toMatchObject([
     { primaryPhotoId: state.detail1PhotoId, detail1PhotoId: state.primaryPhotoId }
@@ -135,7 +130,7 @@ it('makes a tray photo its own state', async () => {
   const { services, state } = await openStateEditor([{ slots: ['tray'] }]);
   await pressControl('tab', 'Tray');
 
-  await selectPhotoOption('Make this its own state');
+  await selectMenuItem('Photo options', 'Make this its own state');
 
   expect(getStoredStates(services)).toMatchObject([
     { trayPhotoId: null },

@@ -71,7 +71,7 @@ export function GuideStepView({
   const editAction = {
     label: 'Edit state',
     icon: Pencil,
-    onSelect: () => navigation.navigate('StateEditor', { stateId: state.id })
+    onSelect: () => navigation.navigate('StateEditor', { stateId: state.id, slot: selection.slot })
   };
 
   return (

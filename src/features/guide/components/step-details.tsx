@@ -30,7 +30,7 @@ interface StepDetailsProps {
   selection: StepSelection;
 }
 
-/** Takes the height of its content, up to a limit that leaves the photo the larger share. */
+/** Scrolls when its content is taller than the space that the photo leaves. */
 export function StepDetails({
   ref,
   progress,
@@ -60,7 +60,8 @@ export function StepDetails({
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceVertical={false}
-      className="max-h-[45%] grow-0"
+      persistentScrollbar
+      className="grow-0"
       contentContainerClassName="max-w-content w-full self-center px-4 pt-3"
       onLayout={event => (viewportHeightRef.current = event.nativeEvent.layout.height)}
     >
@@ -76,14 +77,20 @@ export function StepDetails({
         onChange={selection.selectSlot}
       />
       <View className="gap-0.5 py-2.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="min-h-8 flex-row flex-wrap items-center gap-x-2">
           <Text role="heading" variant="heading">
             {parts.length > 0 ? partsHeading : headingWithoutParts}
           </Text>
           {/* The last rows can be entirely below the viewport. */}
           {parts.length > 1 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
           {state.containerLabel !== null && (
-            <Chip icon={Tag} label={state.containerLabel} variant="accent" className="ml-auto" />
+            <Chip
+              icon={Tag}
+              label={state.containerLabel}
+              variant="accent"
+              size="medium"
+              className="ml-auto"
+            />
           )}
         </View>
         {state.changeNote !== null && (

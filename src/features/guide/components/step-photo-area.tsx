@@ -1,5 +1,6 @@
+import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CapturedState } from '@/db/schema/state-tables';
 import { StepPager } from '@/features/guide/components/step-pager';
@@ -7,6 +8,7 @@ import { StepPhotoButtons } from '@/features/guide/components/step-photo-buttons
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
 import type { StepSelection } from '@/features/guide/hooks/use-step-selection';
+import { getPhotoViewHeight } from '@/features/markup/components/photo-view';
 import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-button';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
@@ -20,6 +22,7 @@ interface StepPhotoAreaProps {
   onSelectStep: (stepIndex: number) => void;
 }
 
+/** Grows into the space that the step's details leave, until the photo fills the width. */
 export function StepPhotoArea({
   state,
   selection,
@@ -28,6 +31,7 @@ export function StepPhotoArea({
   const { progress, stepIndex } = pagerProps;
   const { photos, slot, highlightedPartId } = selection;
   const navigation = useAppNavigation();
+  const windowWidth = useWindowDimensions().width;
   const previousPhoto = useStepPhoto(progress, stepIndex - 1);
   const [unreadablePaths, setUnreadablePaths] = useState<string[]>([]);
   const photo = photos[slot];
@@ -35,15 +39,22 @@ export function StepPhotoArea({
     return null;
   }
 
+  const title = `Step ${stepIndex + 1} · ${SLOT_LABELS[slot]}`;
+  const openViewer = (): void => navigation.navigate('PhotoViewer', { photoId: photo.id, title });
+  // The tallest photo sets the limit, so that the tabs stay in place when the slot changes.
+  const maxHeight = Math.max(
+    ...compact(Object.values(photos)).map(size => getPhotoViewHeight(size, windowWidth))
+  );
+
   return (
-    <View className="bg-muted flex-1">
+    <View className="bg-muted h-[48%] grow" style={{ maxHeight }}>
       <StepPager
         {...pagerProps}
         photo={photo}
         photoLabel={`${SLOT_LABELS[slot]} photo of step ${stepIndex + 1}`}
         previousPhoto={previousPhoto}
         highlightedPartId={highlightedPartId}
-        onPhotoPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+        onPhotoPress={openViewer}
         onLoadError={path => setUnreadablePaths(paths => [...paths, path])}
         recoveryActions={<ReplacePhotoButton photoId={photo.id} />}
       />
@@ -53,6 +64,7 @@ export function StepPhotoArea({
           stepIndex={stepIndex}
           photo={photo}
           previousPhoto={slot === 'primary' ? previousPhoto : undefined}
+          onOpenViewer={openViewer}
         />
       )}
     </View>

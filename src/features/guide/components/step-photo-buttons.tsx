@@ -28,6 +28,7 @@ interface StepPhotoButtonsProps {
   stepIndex: number;
   photo: Photo;
   previousPhoto: Photo | undefined;
+  onOpenViewer: () => void;
 }
 
 /** The buttons over a step's photo, positioned so that they do not cover its marks. */
@@ -35,7 +36,8 @@ export function StepPhotoButtons({
   state,
   stepIndex,
   photo,
-  previousPhoto
+  previousPhoto,
+  onOpenViewer
 }: StepPhotoButtonsProps): ReactElement {
   const navigation = useAppNavigation();
   const { sourceVideoId: videoSourceId, sourceTimeMs: timeMs } = state;
@@ -61,14 +63,19 @@ export function StepPhotoButtons({
         variant="overlay"
         className="absolute"
         style={{ left: fullScreenBounds.x, top: fullScreenBounds.y }}
-        onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+        onPress={onOpenViewer}
       />
       {previousPhoto && (
         <Touchable
           aria-label={`Before: photo of step ${stepIndex}`}
           style={{ left: beforeBounds.x, top: beforeBounds.y, width: beforeBounds.width }}
           className="absolute overflow-hidden rounded-md border-2 border-black bg-black"
-          onPress={() => navigation.navigate('PhotoViewer', { photoId: previousPhoto.id })}
+          onPress={() =>
+            navigation.navigate('PhotoViewer', {
+              photoId: previousPhoto.id,
+              title: `Before step ${stepIndex + 1}`
+            })
+          }
         >
           <PhotoThumbnail
             thumbnailPath={previousPhoto.thumbnailPath}

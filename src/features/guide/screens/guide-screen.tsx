@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
@@ -22,6 +23,10 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement | nul
   }
   const viewedState = useQuery(findFirstExistingState, selectedStateId, currentStateId);
   useRemoveScreenWhen(progress === undefined);
+
+  const isOpenedFromSummary =
+    progress?.status === 'finished' && viewedState !== undefined && !route.params.stateId;
+  usePreventRemove(isOpenedFromSummary, () => setSelectedStateId(undefined));
 
   // Every view has an action at the position of the Project screen's Follow guide button.
   const isFooterLocked = useDoubleTapGuard(viewedState?.id ?? progress?.status);

@@ -16,8 +16,17 @@ import { UnavailablePhoto } from '@/features/markup/components/unavailable-photo
 import { INITIAL_VIEWPORT, type Viewport } from '@/features/markup/geometry/viewport';
 import { usePhotoLayout } from '@/features/markup/hooks/use-photo-layout';
 import { getMarks } from '@/features/markup/markup.repository';
+import type { Size } from '@/lib/image-size';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import { mergeClassNames } from '@/theme/merge-class-names';
+
+/** Fits the placeholder of a missing photo. */
+const MIN_HEIGHT_PX = 220;
+
+/** Returns the height of a `PhotoView` whose photo fills `widthPx`; at least `MIN_HEIGHT_PX`. */
+export function getPhotoViewHeight(photoSize: Size, widthPx: number): number {
+  return Math.max(MIN_HEIGHT_PX, (widthPx * photoSize.height) / photoSize.width);
+}
 
 interface PhotoViewProps {
   photo: Pick<Photo, 'id' | 'path' | 'thumbnailPath' | 'width' | 'height'>;

@@ -12,7 +12,7 @@ export interface Circle extends Point {
   radius: number;
 }
 
-/** The `clamp` of es-toolkit is not a worklet, so the UI thread cannot call it. */
+/** es-toolkit's `clamp` is not a worklet, and importing Reanimated's needs its native module. */
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
+import { SnackbarAnchor } from '@/components/ui/snackbar-anchor';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
 import { EditorCanvas } from '@/features/markup/components/editor-canvas';
@@ -88,7 +89,7 @@ function EditorContent({ photo, stateId, onDone }: EditorContentProps): ReactEle
         {isPhotoAvailable && isMeasured && <EditorCanvas editor={editor} controller={controller} />}
       </View>
       {isPhotoAvailable && (
-        <View className="w-full max-w-120 gap-2 self-center px-4 pt-2 pb-3">
+        <SnackbarAnchor className="w-full max-w-120 gap-2 self-center px-4 pt-2 pb-3">
           <View className="h-12 flex-row items-center gap-2">
             <SelectionStatus editor={editor} parts={parts} />
             <ZoomButton controller={controller} targetMark={editor.selectedMark} />
@@ -100,7 +101,7 @@ function EditorContent({ photo, stateId, onDone }: EditorContentProps): ReactEle
             />
           </View>
           <EditorToolbar editor={editor} />
-        </View>
+        </SnackbarAnchor>
       )}
       <Sheet isOpen={isMarkListOpen} title="Marks" onClose={() => setIsMarkListOpen(false)}>
         <MarkList editor={editor} controller={controller} parts={parts} />

@@ -8,6 +8,7 @@ import { useKeepAwake } from '@/components/hooks/use-keep-awake';
 import { ChipButton } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SnackbarAnchor } from '@/components/ui/snackbar-anchor';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
 import { PhotoView } from '@/features/markup/components/photo-view';
@@ -21,13 +22,14 @@ import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
-  const photo = useQuery(findPhoto, route.params.photoId);
+  const { photoId, title = 'Photo' } = route.params;
+  const photo = useQuery(findPhoto, photoId);
   useRemoveScreenWhen(photo === undefined);
   useKeepAwake();
 
   return (
     <Screen isFullWidth>
-      <ScreenHeader title="Photo" hasCloseButton />
+      <ScreenHeader title={title} hasCloseButton />
       {photo && <ViewerContent key={photo.path} photo={photo} />}
     </Screen>
   );
@@ -59,7 +61,7 @@ function ViewerContent({ photo }: { photo: Photo }): ReactElement {
         </View>
       </GestureDetector>
       {isPhotoAvailable && (
-        <View className="flex-row items-center justify-center gap-3 px-4 py-2">
+        <SnackbarAnchor className="flex-row items-center justify-center gap-3 px-4 py-2">
           {hasMarks && (
             <ChipButton
               icon={isMarkupVisible ? EyeOff : Eye}
@@ -68,7 +70,7 @@ function ViewerContent({ photo }: { photo: Photo }): ReactElement {
             />
           )}
           <ZoomButton controller={controller} />
-        </View>
+        </SnackbarAnchor>
       )}
     </>
   );

@@ -12,7 +12,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { TileButton } from '@/components/ui/tile-button';
 import type { PhotoSlot } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
-import { PhotoView } from '@/features/markup/components/photo-view';
+import { getPhotoViewHeight, PhotoView } from '@/features/markup/components/photo-view';
 import { PhotoMenu } from '@/features/states/components/photo-menu';
 import { SlotStrip } from '@/features/states/components/slot-strip';
 import { useSlotActions } from '@/features/states/hooks/use-slot-actions';
@@ -21,7 +21,6 @@ import { getStatePhotos, type StateWithoutText } from '@/features/states/state.r
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 const TOOL_CLASS_NAME = 'min-h-14 flex-auto gap-0.5 self-stretch rounded-none border-0 px-1.5 py-2';
-const MIN_PHOTO_HEIGHT_PX = 220;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
 const GUTTER_WIDTH_PX = 16;
 
@@ -48,10 +47,11 @@ export function StatePhotoSection({
   }
 
   // The primary photo sets the height, so that the strip stays in place when the slot changes.
-  const naturalHeight =
-    ((windowSize.width - 2 * GUTTER_WIDTH_PX) * photos.primary.height) / photos.primary.width;
-  const maxHeight = windowSize.height * MAX_PHOTO_HEIGHT_FRACTION;
-  const height = Math.max(MIN_PHOTO_HEIGHT_PX, Math.min(naturalHeight, maxHeight));
+  const height = Math.min(
+    getPhotoViewHeight(photos.primary, windowSize.width - 2 * GUTTER_WIDTH_PX),
+    windowSize.height * MAX_PHOTO_HEIGHT_FRACTION
+  );
+  const title = `State ${state.position + 1} · ${SLOT_LABELS[slot]}`;
   const isReadable = unreadablePath !== photo.path;
   const toolProps = { className: TOOL_CLASS_NAME, disabled: actions.isWriting };
 
@@ -64,17 +64,19 @@ export function StatePhotoSection({
             label={`View ${SLOT_LABELS[slot].toLowerCase()} photo`}
             className="flex-1"
             onLoadError={() => setUnreadablePath(photo.path)}
-            onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+            onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id, title })}
           />
-          <Button
-            label="Markup"
-            icon={PenLine}
-            variant="secondary"
-            size="small"
-            disabled={actions.isWriting}
-            className={isReadable ? 'absolute right-2 bottom-2 px-3' : 'm-2 self-end px-3'}
-            onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
-          />
+          {isReadable && (
+            <Button
+              label="Markup"
+              icon={PenLine}
+              variant="secondary"
+              size="small"
+              disabled={actions.isWriting}
+              className="absolute right-2 bottom-2 px-3"
+              onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
+            />
+          )}
         </View>
         <Divider />
         <View className="flex-row flex-wrap items-center justify-end">

@@ -67,7 +67,8 @@ export function StateEditorScreen({
   }
 
   return (
-    <ScrollScreen>
+    // The padding lets Add part scroll clear of a snackbar.
+    <ScrollScreen className="pb-20">
       <StateHeader state={state} onOpenState={params => navigation.replaceParams(params)} />
       <StatePhotoSection key={state.id} state={state} initialSlot={route.params.slot} />
       <StateDetailsForm projectId={state.projectId} stateId={state.id} />
