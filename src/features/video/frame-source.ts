@@ -1,6 +1,7 @@
 import { Mutex } from 'es-toolkit/promise';
 
 import type { Timeline, TimelineSegment } from '@/features/video/timeline';
+import { openVideoPlayer } from '@/features/video/video-player.service';
 import { throwIfAborted } from '@/lib/long-task';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import type { PlatformServices } from '@/platform/platform-services';
@@ -95,7 +96,8 @@ export class FrameSource {
     if (this.openSegment?.id !== id) {
       const { files, video } = this.services;
       this.releasePlayer();
-      this.openSegment = { id, player: await video.openPlayer(resolveDocumentUri(files, path)) };
+      const player = await openVideoPlayer(video, resolveDocumentUri(files, path));
+      this.openSegment = { id, player };
     }
     return this.openSegment.player;
   }

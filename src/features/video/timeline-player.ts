@@ -7,6 +7,7 @@ import {
   getFrameStartMs
 } from '@/features/video/frame-times';
 import { locateTime, type Timeline, type TimelineSegment } from '@/features/video/timeline';
+import { openVideoPlayer } from '@/features/video/video-player.service';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { VideoPlayer } from '@/platform/services/video';
@@ -103,9 +104,8 @@ export class TimelinePlayer {
     const { files, video } = this.services;
     this.unloadSegment();
     this.isLoading = true;
-    const player = await video
-      .openPlayer(resolveDocumentUri(files, segment.path))
-      .catch(() => null);
+    const uri = resolveDocumentUri(files, segment.path);
+    const player = await openVideoPlayer(video, uri).catch(() => null);
     this.isLoading = false;
     if (!this.isOpen) {
       player?.release();

@@ -1,4 +1,5 @@
 import type { VideoSegment } from '@/db/schema/video-tables';
+import { openVideoPlayer } from '@/features/video/video-player.service';
 import type { VideoService } from '@/platform/services/video';
 
 const PROBE_EDGE_PX = 320;
@@ -7,7 +8,7 @@ export type VideoMeasurements = Pick<VideoSegment, 'durationMs' | 'frameRate' | 
 
 /** Opens `uri` and decodes one frame. Rejects when the file is missing or not playable. */
 export async function probeVideo(video: VideoService, uri: string): Promise<VideoMeasurements> {
-  const player = await video.openPlayer(uri);
+  const player = await openVideoPlayer(video, uri);
   try {
     // A track's stated size ignores rotation, and a loaded file may still have no decoder.
     const [frame] = await player.generateFrames([0], PROBE_EDGE_PX);

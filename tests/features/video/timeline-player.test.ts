@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { TimelinePlayer } from '@/features/video/timeline-player';
 
+import { runAcrossAppSwitch } from './background-decoder';
 import { createVideoFixture } from './video-fixture';
 
 async function openTimelinePlayer() {
@@ -86,6 +87,14 @@ it('pauses at a segment whose file is missing', async () => {
   await jest.advanceTimersByTimeAsync(1400);
 
   expect(player.store.getState()).toMatchObject({ mode: 'paused', isSegmentUnreadable: true });
+});
+
+it('does not report a segment that loads across an app switch as unreadable', async () => {
+  const { services, player } = await openTimelinePlayer();
+
+  await runAcrossAppSwitch(services, () => player.seekTo(1200));
+
+  expect(player.store.getState().isSegmentUnreadable).toBe(false);
 });
 
 it('releases a player that finishes loading after release', async () => {
