@@ -1,6 +1,6 @@
 import { eq, ne } from 'drizzle-orm';
 
-import { videoSegments, type VideoSegment } from '@/db/schema/video-tables';
+import { markers, reviewDrafts, videoSegments, type VideoSegment } from '@/db/schema/video-tables';
 import type { Transaction } from '@/db/transaction';
 import type { NewVideo } from '@/features/recording/new-video';
 import { openDraft } from '@/features/video/draft.repository';
@@ -38,6 +38,28 @@ export function appendVideoSegment(
     openDraft(transaction, { id: draftId, videoSourceId, sharpen });
   }
   appendPendingSegment(transaction, { ...segment, videoSourceId });
+}
+
+/**
+ * Moves the segment's markers to the source's open draft, which gets `newDraftId` if there is none.
+ * Their own draft may have been extracted without them while the segment was unplayable.
+ */
+export function moveMarkersToOpenDraft(
+  transaction: Transaction,
+  { id: segmentId, videoSourceId }: VideoSegment,
+  newDraftId: string
+): void {
+  const isInSegment = eq(markers.segmentId, segmentId);
+  const settings = transaction
+    .select({ sharpen: reviewDrafts.sharpen })
+    .from(markers)
+    .innerJoin(reviewDrafts, eq(reviewDrafts.id, markers.draftId))
+    .where(isInSegment)
+    .get();
+  if (settings !== undefined) {
+    const draftId = openDraft(transaction, { id: newDraftId, videoSourceId, ...settings });
+    transaction.update(markers).set({ draftId }).where(isInSegment).run();
+  }
 }
 
 /**

@@ -1,10 +1,13 @@
 import { delay } from 'es-toolkit/promise';
-import { AppState } from 'react-native';
 
 import type { AppServices } from '@/db/app-services';
 import type { VideoSegment } from '@/db/schema/video-tables';
 import { collectCameraVideos, getCameraMutex } from '@/features/recording/camera-files.service';
-import { findSegment, getUnverifiedSegments } from '@/features/recording/recording.repository';
+import {
+  findSegment,
+  getUnverifiedSegments,
+  moveMarkersToOpenDraft
+} from '@/features/recording/recording.repository';
 import { findVideoProblem, type VideoProblem } from '@/features/recording/video-list.repository';
 import { markSegmentPlayable, markSegmentUnplayable } from '@/features/video/segment.repository';
 import { probeVideo, type VideoMeasurements } from '@/features/video/video-probe.service';
@@ -24,7 +27,7 @@ function calculateStartLatencyMs({ clockDurationMs }: VideoSegment, durationMs: 
 
 /**
  * Resolves with null when the file is unplayable. Player errors carry no code, so that takes
- * repeated failures, with free storage, in the foreground.
+ * repeated failures with free storage.
  */
 async function probeRecording(
   services: AppServices,
@@ -39,18 +42,15 @@ async function probeRecording(
     }
     try {
       return await probeVideo(services.video, uri);
-    } catch (error) {
+    } catch {
       await assertFreeSpace(services.files);
-      if (AppState.currentState === 'background') {
-        throw new AbortError(`Cannot decode ${uri} in the background`, { cause: error });
-      }
     }
   }
   return null;
 }
 
 async function verifySegment(services: AppServices, segment: VideoSegment): Promise<void> {
-  const { files, store } = services;
+  const { crypto, files, store } = services;
   const uri = resolveDocumentUri(files, segment.path);
   const bytes = (await files.getFileInfo(uri))?.sizeBytes ?? 0;
   const measurements = bytes === 0 ? null : await probeRecording(services, uri);
@@ -59,9 +59,10 @@ async function verifySegment(services: AppServices, segment: VideoSegment): Prom
   const status = findSegment(store.database, segment.id)?.status;
   if (measurements !== null && (status === 'pending' || status === 'unplayable')) {
     const startLatencyMs = calculateStartLatencyMs(segment, measurements.durationMs);
-    store.runTransaction(transaction =>
-      markSegmentPlayable(transaction, segment.id, { ...measurements, bytes, startLatencyMs })
-    );
+    store.runTransaction(transaction => {
+      moveMarkersToOpenDraft(transaction, segment, crypto.createUuid());
+      markSegmentPlayable(transaction, segment.id, { ...measurements, bytes, startLatencyMs });
+    });
   } else if (status === 'pending') {
     store.runTransaction(transaction => markSegmentUnplayable(transaction, segment.id, bytes));
   }

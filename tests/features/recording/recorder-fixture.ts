@@ -68,6 +68,15 @@ export async function startSession(
   return session;
 }
 
+/** Returns a session that has recorded for 5 s, with a marker at 2 s. */
+export async function startMarkedSession(...args: Parameters<typeof startSession>) {
+  const session = await startSession(...args);
+  await session.markAfter(2000);
+  await advanceClock(3000);
+
+  return session;
+}
+
 export function relaunchApp(services: TestAppServices, options?: RelaunchOptions) {
   return createTestAppServices(relaunchServices(services, options));
 }

@@ -2,7 +2,7 @@ import { recoverRecordings } from '@/features/recording/recovery.service';
 import type { TestAppServices } from '@tests/support/create-test-app-services';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
 
-import { advanceClock, relaunchApp, settlePromise, startSession } from './recorder-fixture';
+import { relaunchApp, settlePromise, startMarkedSession } from './recorder-fixture';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -42,9 +42,7 @@ describe.each(['Stop', 'recovery'])('%s', operationName => {
     let callIndex = 0;
     for (; ; callIndex += 1) {
       jest.clearAllTimers();
-      const session = await startSession();
-      await session.markAfter(2000);
-      await advanceClock(3000);
+      const session = await startMarkedSession();
       const isStop = operationName === 'Stop';
       const services = isStop ? session.services : relaunchApp(session.services);
 

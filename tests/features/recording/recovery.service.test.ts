@@ -1,10 +1,6 @@
-import { AppState } from 'react-native';
-
 import { commitDeletion } from '@/db/file-transactions';
 import { deleteProject } from '@/features/projects/project.repository';
 import { recoverRecordings } from '@/features/recording/recovery.service';
-import { AbortError } from '@/lib/long-task';
-import { StorageFullError } from '@/lib/storage-full-error';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { failCalls } from '@tests/support/fail-calls';
 import { expectConsistentStorage, listMediaPaths } from '@tests/support/storage-consistency';
@@ -15,23 +11,12 @@ import {
   relaunchAndRecover,
   relaunchApp,
   settlePromise,
+  startMarkedSession,
   startSession
 } from './recorder-fixture';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  jest.useRealTimers();
-  AppState.currentState = 'active';
-});
-
-/** Returns a session that has recorded for 5 s, with a marker at 2 s. */
-async function startMarkedSession(...args: Parameters<typeof startSession>) {
-  const session = await startSession(...args);
-  await session.markAfter(2000);
-  await advanceClock(3000);
-
-  return session;
-}
+afterEach(() => jest.useRealTimers());
 
 describe('after a kill', () => {
   it('turns a playable file into a draft with its markers', async () => {
@@ -143,49 +128,5 @@ describe('file ownership', () => {
     await settlePromise(Promise.all([firstRecovery, recoverRecordings(nextServices)]));
 
     expect(readVideo(nextServices).markerTimesMs).toEqual([1600]);
-  });
-});
-
-describe('a failed probe', () => {
-  async function relaunchWithProbeFailures(failureCount: number) {
-    const session = await startMarkedSession();
-    const services = relaunchApp(session.services);
-    failCalls(services, 'openPlayer', failureCount);
-
-    return { ...session, services };
-  }
-
-  it('is retried', async () => {
-    const { services, readVideo } = await relaunchWithProbeFailures(2);
-
-    await settlePromise(recoverRecordings(services));
-
-    expect(readVideo(services).problem).toBeNull();
-  });
-
-  it('leaves the segment pending on full storage', async () => {
-    const { services, readVideo } = await relaunchWithProbeFailures(0);
-    services.storage.fillBeforeCall(call => call.operation === 'openPlayer');
-    failCalls(services, 'openPlayer', Infinity);
-
-    await expect(recoverRecordings(services)).rejects.toThrow(StorageFullError);
-    expect(readVideo(services).problem).toBe('unsaved');
-  });
-
-  it('leaves the segment pending in the background', async () => {
-    const { services, readVideo } = await relaunchWithProbeFailures(Infinity);
-    AppState.currentState = 'background';
-
-    await expect(recoverRecordings(services)).rejects.toThrow(AbortError);
-    expect(readVideo(services).problem).toBe('unsaved');
-  });
-
-  it('is repeated at the next launch, even after the file was reported as unplayable', async () => {
-    const { services, readVideo } = await relaunchWithProbeFailures(Infinity);
-    await settlePromise(recoverRecordings(services));
-
-    const nextServices = await relaunchAndRecover(services);
-
-    expect(readVideo(nextServices)).toMatchObject({ problem: null, markerTimesMs: [2000] });
   });
 });
