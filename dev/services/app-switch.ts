@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/lib/long-task';
+
 function setVisibilityState(value: DocumentVisibilityState): void {
   Object.defineProperty(document, 'visibilityState', { value, configurable: true });
   document.dispatchEvent(new Event('visibilitychange'));
@@ -6,7 +8,7 @@ function setVisibilityState(value: DocumentVisibilityState): void {
 /** Moves `AppState` to `background` and, once the app has rendered that, back to `active`. */
 export async function simulateAppSwitch(): Promise<void> {
   setVisibilityState('hidden');
-  await new Promise(resolve => setTimeout(resolve));
+  await yieldToEventLoop();
   setVisibilityState('visible');
   Reflect.deleteProperty(document, 'visibilityState');
 }

@@ -1,5 +1,6 @@
 import { BlobSource, CanvasSink, Input, type InputVideoTrack, MP4, QTFF, WEBM } from 'mediabunny';
 
+import { limitLongEdge } from '@/lib/image-size';
 import type { VideoFrame, VideoPlayer, VideoService } from '@/platform/services/video';
 
 import { ElementView } from '../element-view';
@@ -17,10 +18,8 @@ async function decodeFrames(
   maxEdgePx = Infinity
 ): Promise<VideoFrame[]> {
   const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()]);
-  const scale = Math.min(1, maxEdgePx / Math.max(width, height));
   const sink = new CanvasSink(track, {
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
+    ...limitLongEdge({ width, height }, maxEdgePx),
     fit: 'fill',
     poolSize: 1
   });

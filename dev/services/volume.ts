@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise';
+
 import type { VolumeService } from '@/platform/services/volume';
 
 import type { VolumeKey } from '../preview-controls';
@@ -21,7 +23,7 @@ function setVolumeStep(step: number): void {
 export async function pressVolumeKey(key: VolumeKey): Promise<void> {
   const stepDelta = key === 'up' ? 1 : -1;
   setVolumeStep(volumeStep + stepDelta);
-  await new Promise(resolve => setTimeout(resolve, KEY_PRESS_DURATION_MS));
+  await delay(KEY_PRESS_DURATION_MS);
   if (!isSystemIndicatorVisible) {
     setVolumeStep(volumeStep + stepDelta);
   }

@@ -30,7 +30,6 @@ interface ActionMenuProps {
   actions: readonly MenuAction[];
   icon?: LucideIcon;
   tone?: Tone;
-  variant?: 'plain' | 'filled' | 'overlay';
 }
 
 /** An icon button that opens a short list of actions, in a header or in a row. */

@@ -4,19 +4,17 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
-import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface NoticeProps {
   icon: LucideIcon;
   tone?: Tone;
   children: ReactNode;
-  className?: string;
 }
 
 /** A sentence or two beside an icon: a warning, a hint or a status. */
-export function Notice({ icon, tone = 'muted', children, className }: NoticeProps): ReactElement {
+export function Notice({ icon, tone = 'muted', children }: NoticeProps): ReactElement {
   return (
-    <View className={mergeClassNames('flex-row gap-3', className)}>
+    <View className="flex-row gap-3">
       <Icon icon={icon} tone={tone} />
       <Text tone={tone} className="flex-1">
         {children}

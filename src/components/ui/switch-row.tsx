@@ -40,7 +40,6 @@ interface SwitchRowProps {
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
   maxTitleFontScale?: number;
   className?: string;
 }

@@ -9,21 +9,18 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { TaskProgress } from '@/lib/long-task';
 import { calculateProgressPercent } from '@/lib/progress-percent';
-import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface TaskProgressViewProps {
   label: string;
   /** Null until the task reports its first progress. */
   progress: TaskProgress | null;
   onCancel?: () => void;
-  className?: string;
 }
 
 export function TaskProgressView({
   label,
   progress,
-  onCancel,
-  className
+  onCancel
 }: TaskProgressViewProps): ReactElement {
   const percent = progress
     ? calculateProgressPercent(progress.completedCount, progress.totalCount)
@@ -32,7 +29,7 @@ export function TaskProgressView({
   useAnnouncement(label);
 
   return (
-    <View className={mergeClassNames('w-full gap-3', className)}>
+    <View className="w-full gap-3">
       <View className="flex-row items-center gap-3">
         <Spinner />
         <Text variant="bodyStrong" className="flex-1">

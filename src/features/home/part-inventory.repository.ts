@@ -1,10 +1,10 @@
-import { and, asc, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { photos } from '@/db/schema/project-tables';
 import { parts, states, type CapturedState, type PartRow } from '@/db/schema/state-tables';
-import { parseSearchTerms } from '@/features/home/search-terms';
+import { containsTerm, parseSearchTerms } from '@/features/home/search-terms';
 import { partNameSearchText } from '@/features/parts/part.repository';
 import type { Database } from '@/platform/services/database';
 
@@ -31,8 +31,8 @@ const labelSearchText = sql`iif(
 
 /** Matches the project's parts whose name, note or container has every word of `filter`. */
 function matchesFilter(projectId: string, filter: string): SQL | undefined {
-  const termConditions = parseSearchTerms(filter).map(
-    term => sql`(instr(${parts.searchText}, ${term}) or instr(${labelSearchText}, ${term}))`
+  const termConditions = parseSearchTerms(filter).map(term =>
+    or(containsTerm(parts.searchText, term), containsTerm(labelSearchText, term))
   );
   return and(eq(states.projectId, projectId), ...termConditions);
 }

@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit/array';
 
 import { createSearchText } from '@/lib/search-text';
@@ -12,6 +13,11 @@ const TERM_PATTERN = /\S+(?: \S(?!\S))*/g;
 export function parseSearchTerms(query: string): string[] {
   const terms = createSearchText(query).replace(/\s+/g, ' ').match(TERM_PATTERN) ?? [];
   return terms.slice(0, MAX_TERM_COUNT);
+}
+
+/** Unlike LIKE, `instr` has no wildcard characters. */
+export function containsTerm(searchText: SQLWrapper, term: string): SQL {
+  return sql`instr(${searchText}, ${term}) > 0`;
 }
 
 function countMatchingTerms(text: string, terms: string[]): number {

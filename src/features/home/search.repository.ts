@@ -1,9 +1,9 @@
-import { and, desc, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 
 import type { ProjectDirection } from '@/db/schema/enums';
 import { photos, projects } from '@/db/schema/project-tables';
 import { parts, states } from '@/db/schema/state-tables';
-import { findExcerpt, parseSearchTerms } from '@/features/home/search-terms';
+import { containsTerm, findExcerpt, parseSearchTerms } from '@/features/home/search-terms';
 import { firstPartName } from '@/features/home/state-list.repository';
 import { isCoverPhoto } from '@/features/projects/project-cover.repository';
 import { formatStateTitle } from '@/features/states/state-title';
@@ -32,11 +32,6 @@ interface StateMatch extends Match {
 }
 
 export type SearchMatch = ProjectMatch | StateMatch;
-
-/** Unlike LIKE, `instr` has no wildcard characters. */
-function containsTerm(searchText: SQLWrapper, term: string): SQL {
-  return sql`instr(${searchText}, ${term}) > 0`;
-}
 
 /** Finds the projects whose title and description contain every word of `query`. */
 export function searchProjects(database: Database, query: string): ProjectMatch[] {

@@ -6,7 +6,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Stepper } from '@/components/ui/stepper';
 import { Touchable } from '@/components/ui/touchable';
 import { renderComponent } from '@tests/support/render-component';
-import { advanceTime } from '@tests/support/user-actions';
+import { advanceTime, typeText } from '@tests/support/user-actions';
 
 describe('Touchable', () => {
   it.each([
@@ -52,7 +52,7 @@ describe('SearchField', () => {
     renderComponent(<SearchField label="Search" onSearch={onSearch} />);
 
     for (const text of ['b', 'ba', 'bag']) {
-      fireEvent.changeText(screen.getByLabelText('Search'), text);
+      typeText('Search', text);
     }
     await advanceTime(200);
 
@@ -78,7 +78,7 @@ describe('Stepper', () => {
   it('limits a typed value to its maximum', () => {
     const onChange = renderStepper(1);
 
-    fireEvent.changeText(screen.getByLabelText('Quantity'), '1200');
+    typeText('Quantity', '1200');
 
     expect(onChange).toHaveBeenCalledWith(999);
   });
@@ -86,7 +86,7 @@ describe('Stepper', () => {
   it('restores its value when the input is left empty', () => {
     renderStepper(4);
 
-    fireEvent.changeText(screen.getByLabelText('Quantity'), '');
+    typeText('Quantity', '');
     fireEvent(screen.getByLabelText('Quantity'), 'blur');
 
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('4');

@@ -5,16 +5,17 @@ import { findProject } from '@/features/projects/project.repository';
 import { createGuide, type GuideOptions } from '@tests/features/guide/guide-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { listMediaPaths } from '@tests/support/storage-consistency';
-import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  selectMenuItem,
+  typeText
+} from '@tests/support/user-actions';
 
 async function renderProjectsList(options?: GuideOptions) {
   const { services, projectId, states } = createGuide(options);
   return { app: await renderApp(services), projectId, states };
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(200);
 }
 
 describe('New project sheet', () => {
@@ -27,9 +28,9 @@ describe('New project sheet', () => {
   it('saves the project and opens it', async () => {
     await openSheet();
 
-    await typeText('Title', 'Macro keypad');
+    typeText('Title', 'Macro keypad');
     await pressControl('radio', 'Build');
-    await typeText('Description (optional)', 'Twelve keys');
+    typeText('Description (optional)', 'Twelve keys');
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Macro keypad' })).toBeOnTheScreen();
@@ -48,7 +49,7 @@ describe('New project sheet', () => {
 
   it('creates one project for a double tap on Save', async () => {
     const app = await openSheet();
-    await typeText('Title', 'Kettle');
+    typeText('Title', 'Kettle');
 
     const saveButton = screen.getByRole('button', { name: 'Save' });
     fireEvent.press(saveButton);
@@ -60,7 +61,7 @@ describe('New project sheet', () => {
 
   it('asks before discarding typed text', async () => {
     await openSheet();
-    await typeText('Title', 'Kettle');
+    typeText('Title', 'Kettle');
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -70,7 +71,7 @@ describe('New project sheet', () => {
 
   it('keeps typed text when storage is full', async () => {
     const app = await openSheet();
-    await typeText('Title', 'Kettle');
+    typeText('Title', 'Kettle');
     app.services.storage.setFreeSpace(0);
 
     await pressButton('Save');
@@ -110,9 +111,8 @@ describe('project card', () => {
     const details = { direction: 'build', description: 'Kit 4' } as const;
     const { app, projectId } = await renderProjectsList(details);
 
-    await pressButton('Options for Desk radio');
-    await pressControl('menuitem', 'Rename');
-    await typeText('Title', 'Kitchen radio');
+    await selectMenuItem('Options for Desk radio', 'Rename');
+    typeText('Title', 'Kitchen radio');
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Kitchen radio' })).toBeOnTheScreen();
@@ -122,8 +122,7 @@ describe('project card', () => {
   it('deletes its project and files after confirmation', async () => {
     const { app } = await renderProjectsList();
 
-    await pressButton('Options for Desk radio');
-    await pressControl('menuitem', 'Delete');
+    await selectMenuItem('Options for Desk radio', 'Delete');
     await pressButton('Delete project');
 
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
@@ -133,8 +132,7 @@ describe('project card', () => {
   it('keeps its project when the deletion is cancelled', async () => {
     await renderProjectsList();
 
-    await pressButton('Options for Desk radio');
-    await pressControl('menuitem', 'Delete');
+    await selectMenuItem('Options for Desk radio', 'Delete');
     await pressButton('Cancel');
 
     expect(screen.getByRole('button', { name: 'Desk radio' })).toBeOnTheScreen();
@@ -142,12 +140,15 @@ describe('project card', () => {
 });
 
 describe('search', () => {
-  const SEARCH_LABEL = 'Search projects, notes and parts';
+  async function enterQuery(query: string) {
+    typeText('Search projects, notes and parts', query);
+    await advanceTime(200);
+  }
 
   it('opens a matching project', async () => {
     const { app, projectId } = await renderProjectsList();
 
-    await typeText(SEARCH_LABEL, 'RADIO');
+    await enterQuery('RADIO');
     await pressButton('Project · Teardown');
 
     expect(app.getRoute()).toMatchObject({ name: 'Project', params: { projectId } });
@@ -156,7 +157,7 @@ describe('search', () => {
   it('opens the state of a matching part', async () => {
     const { app, states } = await renderProjectsList();
 
-    await typeText(SEARCH_LABEL, 'batt');
+    await enterQuery('batt');
     await pressButton('1 × Battery');
 
     expect(app.getRoute()).toMatchObject({
@@ -168,7 +169,7 @@ describe('search', () => {
   it('says when nothing matches', async () => {
     await renderProjectsList();
 
-    await typeText(SEARCH_LABEL, 'gasket');
+    await enterQuery('gasket');
 
     expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen();
   });

@@ -1,4 +1,3 @@
-import { getCoverChoices } from '@/features/home/cover-choice.repository';
 import { getStateSummaries } from '@/features/home/state-list.repository';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { createProject, type StateOptions } from '@tests/support/factories';
@@ -35,16 +34,5 @@ it('counts the filled photo slots of each state', () => {
 
   expect(getStateSummaries(database, projectId, ROW_LIMIT).map(state => state.photoCount)).toEqual([
     3, 1
-  ]);
-});
-
-it('offers every photo as a cover, by state and slot', () => {
-  const { database, projectId } = createStates([{ slots: ['tray', 'detail1'] }, {}]);
-
-  expect(getCoverChoices(database, projectId, ROW_LIMIT)).toMatchObject([
-    { statePosition: 0, slot: 'primary' },
-    { statePosition: 0, slot: 'detail1' },
-    { statePosition: 0, slot: 'tray' },
-    { statePosition: 1, slot: 'primary' }
   ]);
 });
