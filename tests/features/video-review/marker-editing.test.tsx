@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { getVideoSourceSummaries } from '@/features/video/video-source.repository';
-import { pressButton, pressControl } from '@tests/support/user-actions';
+import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
 
 import { dragTimelineTo, listRowLabels, renderReview } from './render-review';
 
@@ -44,12 +45,35 @@ it('moves the selected marker to the playhead and renumbers the markers', async 
   ]);
 });
 
+it('scrolls the list to a moved marker', async () => {
+  await renderReview({ markerTimesMs: [1000, 5000], sharpen: false });
+  await pressButton(/^Marker 1/);
+  await dragTimelineTo(0.5);
+  await advanceTime(1000);
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButton('Move here');
+  await advanceTime(200);
+
+  expect(scrollTo).toHaveBeenCalled();
+});
+
 it('deletes a marker', async () => {
   const { listMarkerTimes } = await renderReview({ markerTimesMs: [1000, 5000] });
 
   await pressButton('Delete marker 1');
 
   expect(listMarkerTimes()).toEqual([5000]);
+});
+
+it('deletes one marker for a double tap', async () => {
+  const { listMarkerTimes } = await renderReview({ markerTimesMs: [1000, 5000, 9000] });
+  await pressButton('Delete marker 1');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete marker 1' }));
+  await advanceTime(0);
+
+  expect(listMarkerTimes()).toEqual([5000, 9000]);
 });
 
 it('restores a deleted marker with its exact-frame choice on Undo', async () => {

@@ -75,12 +75,14 @@ function MarkerAction({
 
 interface MarkerRowProps extends MarkerActionProps {
   markerNumber: number;
+  isDeletionLocked: boolean;
   hasScoringFailed: boolean;
   onPress: () => void;
 }
 
 export function MarkerRow({
   markerNumber,
+  isDeletionLocked,
   hasScoringFailed,
   onPress,
   ...actionProps
@@ -107,6 +109,7 @@ export function MarkerRow({
             icon={Trash2}
             label={`Delete marker ${markerNumber}`}
             tone="muted"
+            isLocked={isDeletionLocked}
             onPress={() => editing.deleteMarkerWithUndo(marker)}
           />
         </>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { Card, CardSegment } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -47,18 +48,22 @@ export function ReviewList({
   const listRef = useRef<FlashListRef<ReviewItem>>(null);
   const isMotionReduced = useReduceMotion();
   const isScanning = suggestions.scan.isRunning;
+  const selectedItem = items.find(item => item.id === editing.selectedId);
+  const markerCount = items.filter(item => item.kind === 'marker').length;
+  // A deletion moves the next row under the finger, and Undo restores only the latest deletion.
+  const isDeletionLocked = useDoubleTapGuard(String(markerCount));
 
-  const scrollToItem = useEffectEvent((itemId: string | null) => {
-    const index = items.findIndex(item => item.id === itemId);
-    if (index >= 0) {
+  const scrollToSelection = useEffectEvent(() => {
+    if (selectedItem) {
+      const index = items.indexOf(selectedItem);
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     }
   });
   useEffect(() => {
     // A list that has just mounted has no row layouts until the next frame.
-    const frameId = requestAnimationFrame(() => scrollToItem(editing.selectedId));
+    const frameId = requestAnimationFrame(() => scrollToSelection());
     return () => cancelAnimationFrame(frameId);
-  }, [editing.selectedId]);
+  }, [selectedItem?.timeMs]);
 
   useEffect(() => {
     if (isScanning) {
@@ -74,6 +79,7 @@ export function ReviewList({
         marker={item.marker}
         markerNumber={item.markerNumber}
         sharpen={sharpen}
+        isDeletionLocked={isDeletionLocked}
         hasScoringFailed={failedScoringTimesMs.includes(item.timeMs)}
         onPress={() => editing.selectItem(item)}
       />
