@@ -7,10 +7,10 @@ import { mapFramePixels } from '@/features/video/frame-pixels.service';
 import type { FrameSource } from '@/features/video/frame-source';
 import type { TaskOptions } from '@/lib/long-task';
 
-/** Why a scan ended without a suggestion. */
-export type EmptyScanOutcome = 'completed' | 'cancelled' | 'no-stable-intervals';
+/** Why a scan of the whole video gave no suggestion. */
+export type EmptyScanOutcome = 'completed' | 'no-stable-intervals';
 
-/** Saves each suggestion as it is found. Returns null when there was at least one. */
+/** Saves each suggestion as it is found. Returns null if there was one, or on cancellation. */
 export async function scanForSuggestions(
   { files, store }: Pick<AppServices, 'files' | 'store'>,
   frameSource: FrameSource,
@@ -44,5 +44,5 @@ export async function scanForSuggestions(
   if (outcome === 'no-stable-intervals') {
     store.runTransaction(transaction => deleteAllSuggestions(transaction, draftId));
   }
-  return suggestions.length === 0 ? outcome : null;
+  return suggestions.length === 0 && outcome !== 'cancelled' ? outcome : null;
 }

@@ -6,6 +6,9 @@ import type { VideoDraftOptions } from '@tests/support/video-factories';
 import { listRowLabels, renderReview } from './render-review';
 
 const STATE_DURATION_MS = 8000;
+const HAND_HELD_SEGMENTS = [
+  { durationMs: 20_000, motionIntervals: [{ startMs: 0, endMs: 20_000 }] }
+];
 
 /** Each state after the first starts with two seconds of motion. */
 function createTeardownSegments(stateCount: number) {
@@ -114,6 +117,16 @@ it('keeps what a cancelled scan had found', async () => {
   expect(screen.getByText(/^\d suggestions?$/)).toBeOnTheScreen();
 });
 
+it('returns to the empty list when a scan is cancelled before its first suggestion', async () => {
+  await renderReview({ segments: HAND_HELD_SEGMENTS });
+  fireEvent.press(screen.getByRole('button', { name: 'Suggest markers' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await advanceTime(500);
+
+  expect(screen.getByText('No markers yet')).toBeOnTheScreen();
+});
+
 it('does not restore a suggestion that is dismissed during the scan', async () => {
   await scanUntilFirstSuggestion();
 
@@ -130,10 +143,16 @@ it('says so when every state is already marked', async () => {
 });
 
 it('says so and suggests nothing when the video is hand-held', async () => {
-  await scanVideo({
-    segments: [{ durationMs: 20_000, motionIntervals: [{ startMs: 0, endMs: 20_000 }] }]
-  });
+  await scanVideo({ segments: HAND_HELD_SEGMENTS });
 
   expect(screen.getByText('No steady moments found')).toBeOnTheScreen();
   expect(listRowLabels()).toEqual([]);
+});
+
+it('removes the notice of an empty scan when the user adds a marker', async () => {
+  await scanVideo({ segments: HAND_HELD_SEGMENTS });
+
+  await pressButton('Add marker');
+
+  expect(screen.queryByText('No steady moments found')).toBeNull();
 });

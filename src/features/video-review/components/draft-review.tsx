@@ -60,6 +60,11 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
     }
   }
 
+  function addMarker(): void {
+    suggestions.clearEmptyOutcome();
+    editing.addMarkerAtPlayhead();
+  }
+
   function startExtraction(): void {
     suggestions.scan.cancel();
     void extraction.run();
@@ -72,6 +77,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
 
   return (
     <Screen
+      isFullWidth
       footer={
         <ReviewFooter
           draft={draft}
@@ -107,17 +113,11 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
         ticks={listReviewTicks(items, extractedStates, editing.selectedId)}
         onTickPress={selectTick}
       />
-      <SectionHeader title="Markers" className="mt-0 pr-2 pl-4">
-        <Button
-          label="Add marker"
-          variant="text"
-          size="small"
-          icon={Plus}
-          onPress={editing.addMarkerAtPlayhead}
-        />
+      <SectionHeader title="Markers" className="max-w-content mt-0 w-full self-center pr-2 pl-4">
+        <Button label="Add marker" variant="text" size="small" icon={Plus} onPress={addMarker} />
       </SectionHeader>
       {!isVideoEnlarged && (
-        <View className="min-h-24 flex-1">
+        <View className="max-w-content min-h-24 w-full flex-1 self-center">
           <ReviewList
             session={session}
             items={items}

@@ -20,10 +20,6 @@ const EMPTY_OUTCOME_TEXT: Record<EmptyScanOutcome, { title: string; message: str
     title: 'No new states found',
     message: 'Every steady view in this video is already marked.'
   },
-  cancelled: {
-    title: 'Search cancelled',
-    message: 'No states had been found yet.'
-  },
   'no-stable-intervals': {
     title: 'No steady moments found',
     message:

@@ -52,7 +52,7 @@ export function PlaybackControls(
   const { viewport, zoomViewport } = useTimelineViewport(player);
 
   return (
-    <View className="gap-1.5 px-4 pt-2">
+    <View className="max-w-content w-full gap-1.5 self-center px-4 pt-2">
       <TimelineScrubber {...props} viewport={viewport} onZoom={zoomViewport} />
       <View className="flex-row items-center">
         <TimeReadout player={player} />

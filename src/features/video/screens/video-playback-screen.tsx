@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useKeepAwake } from '@/components/hooks/use-keep-awake';
 import { Button } from '@/components/ui/button';
@@ -41,18 +40,16 @@ function Playback({ session, startTimeMs }: PlaybackProps): ReactElement {
     >
       <ScreenHeader title={TITLE} />
       <VideoSurface session={session} />
-      <View className="max-w-content w-full self-center">
-        <PlaybackControls
-          session={session}
-          ticks={extractedStates.map(({ id, timeMs, position }) => ({
-            id,
-            timeMs,
-            label: String(position + 1),
-            variant: timeMs === startTimeMs ? 'selected' : 'muted'
-          }))}
-          onTickPress={tick => player.seekTo(tick.timeMs)}
-        />
-      </View>
+      <PlaybackControls
+        session={session}
+        ticks={extractedStates.map(({ id, timeMs, position }) => ({
+          id,
+          timeMs,
+          label: String(position + 1),
+          variant: timeMs === startTimeMs ? 'selected' : 'muted'
+        }))}
+        onTickPress={tick => player.seekTo(tick.timeMs)}
+      />
     </Screen>
   );
 }
