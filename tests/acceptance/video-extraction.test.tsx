@@ -28,7 +28,7 @@ it('check 5: an imported 60-second video with 4 markers and sharpen on extracts 
 
   await pressButton('Extract 4 states');
 
-  expect(await screen.findByRole('button', { name: '4. State 4' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'State 4' })).toBeOnTheScreen();
   const stateRows = app.services.store.database
     .select()
     .from(states)

@@ -33,7 +33,7 @@ test('a recording with a pause and two markers gives two states', async ({ page 
   await test.step('stop and extract', async () => {
     await getButton(page, 'Stop').click();
     await getButton(page, 'Extract 2 states').click();
-    await expect(getButton(page, '2. State 2')).toBeVisible({ timeout: 60_000 });
+    await expect(getButton(page, 'State 2')).toBeVisible({ timeout: 60_000 });
     await expect(page.getByText('Unfinished video review')).toBeHidden();
   });
 });

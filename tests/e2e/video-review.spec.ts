@@ -20,7 +20,7 @@ test('an unmarked video becomes a reassembly guide', async ({ browser, page }) =
 
   await test.step('extract the states', async () => {
     await getButton(page, 'Extract 4 states').click();
-    await expect(getButton(page, '4. State 4')).toBeVisible({ timeout: 60_000 });
+    await expect(getButton(page, 'State 4')).toBeVisible({ timeout: 60_000 });
   });
 
   await test.step('the guide starts at the last state of the video', async () => {

@@ -11,6 +11,7 @@ import {
 } from '@tests/e2e/support/preview-actions';
 import { createProject, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 const PROJECT_TITLE = 'Kitchen radio';
@@ -71,14 +72,20 @@ test('record session, drafts and source videos', async ({ page }) => {
   await captureScreen(page, 'recording/delete-unplayable');
 });
 
-test('recording and import failures', async ({ page }) => {
+test('microphone denied', async ({ page }) => {
   await openApp(page);
   await createProject(page, PROJECT_TITLE);
   await updatePreviewSettings(page, { isMicrophoneDenied: true });
   await getButton(page, 'Record session').click();
+  await disableSnackbarTimeout(page);
   await page.getByRole('switch', { name: 'Audio' }).click();
   await captureScreen(page, 'recording/microphone-denied');
+});
 
+test('recording and import failures', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, PROJECT_TITLE);
+  await getButton(page, 'Record session').click();
   await getButton(page, 'Record').click();
   await getButton(page, 'Pause').click();
   await simulateAppSwitch(page);

@@ -13,7 +13,10 @@ interface FrameThumbnailProps {
 
 export function FrameThumbnail({ session, timeMs }: FrameThumbnailProps): ReactElement {
   return (
-    <View className="bg-muted h-10 w-14 items-center justify-center overflow-hidden rounded-sm">
+    <View
+      testID="frame-thumbnail"
+      className="bg-muted h-10 w-14 items-center justify-center overflow-hidden rounded-sm"
+    >
       <Icon icon={Film} tone="muted" size={16} />
       <FrameImage
         loadImage={session.loadThumbnail}

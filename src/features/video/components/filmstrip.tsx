@@ -10,7 +10,8 @@ import {
   type TimelineViewport
 } from '@/features/video/timeline-viewport';
 
-const TARGET_TILE_WIDTH_PX = 52;
+/** Independent of the width, so that a resized window keeps its decoded frames. */
+const TILE_COUNT = 8;
 
 interface FilmstripProps {
   session: VideoSession;
@@ -21,13 +22,13 @@ interface FilmstripProps {
 /** Decodes only the tiles within `viewport`, whatever the duration. */
 export function Filmstrip({ session, viewport, widthPx }: FilmstripProps): ReactElement {
   const { source, timeline, loadThumbnail } = session;
-  const tileCount = Math.ceil(widthPx / TARGET_TILE_WIDTH_PX);
 
   return (
     <View className="absolute right-0 bottom-1.5 left-0 h-11 overflow-hidden rounded-sm">
-      {listViewportTiles(timeline.durationMs, viewport, tileCount).map(({ startMs, spanMs }) => (
+      {listViewportTiles(timeline.durationMs, viewport, TILE_COUNT).map(({ startMs, spanMs }) => (
         <View
           key={startMs}
+          testID="frame-thumbnail"
           className="bg-muted absolute h-full"
           style={{
             left: getViewportFraction(viewport, startMs) * widthPx,
