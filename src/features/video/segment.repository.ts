@@ -83,7 +83,7 @@ export function appendPendingSegment(
 export function updateSegmentFile(
   transaction: Transaction,
   segmentId: string,
-  file: Partial<Pick<VideoSegment, 'path' | 'cachePath' | 'bytes' | 'clockDurationMs'>>
+  file: Partial<Pick<VideoSegment, 'cachePath' | 'bytes' | 'clockDurationMs'>>
 ): void {
   updateSegment(transaction, segmentId, file);
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { showConfirmDialog, showMessageDialog } from '@/components/ui/dialog';
 import { useAppServices } from '@/db/app-services';
-import { getOutcomeMessage } from '@/features/recording/outcome-message';
+import { getOutcomeMessage } from '@/features/recording/problem-messages';
 import type { Recorder } from '@/features/recording/recorder';
 import { isReviewable } from '@/features/recording/video-list.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
