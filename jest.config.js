@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@rn-primitives',
   '@shopify',
   'expo',
+  'image-meta',
   'pretty-bytes',
   'react-native(?!-css)',
   'standard-navigation'
@@ -21,6 +22,7 @@ const TRANSFORMED_PACKAGES = [
 function createProject(displayName, platform, overrides) {
   const preset = platform === 'ios' ? getIOSPreset() : getAndroidPreset();
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const transformer = [`${SUPPORT}/transformer.js`, { caller }];
 
   return {
     displayName,
@@ -32,7 +34,7 @@ function createProject(displayName, platform, overrides) {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testEnvironment: `${SUPPORT}/environment.js`,
     setupFiles: [...preset.setupFiles, SKIA_SETUP],
-    transform: { ...preset.transform, '\\.[jt]sx?$': [`${SUPPORT}/transformer.js`, { caller }] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/(@expo/(cli|config|plist|prebuild)|@react-native/babel-preset/)'
@@ -51,7 +53,8 @@ function createProject(displayName, platform, overrides) {
 
 module.exports = {
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, which is too short to free a much larger heap.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createProject('unit', 'ios', {
       testMatch: ['<rootDir>/tests/**/*.test.ts'],

@@ -9,10 +9,11 @@ import { listPhotoIds } from '@/features/states/photo-slots';
 import { resolveDocumentUri } from '@/platform/file-locations';
 
 import type { TestAppServices } from './create-test-app-services';
+import { STORAGE_RESERVE_PATH } from './fakes/fake-storage';
 
 /** Returns the sorted paths of the stored photos, thumbnails and videos. */
 export function listMediaPaths({ storage }: TestAppServices) {
-  return storage.listDocumentPaths().filter(path => path !== 'storage-reserve.bin');
+  return storage.listDocumentPaths().filter(path => path !== STORAGE_RESERVE_PATH);
 }
 
 /**

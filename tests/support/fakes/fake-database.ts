@@ -7,6 +7,11 @@ import type { FakeStorage } from './fake-storage';
 
 declare const SqlJs: SqlJsStatic;
 
+const openedDatabases: SqlJsDatabase[] = [];
+
+// `SqlJs` outlives the test file, and holds the memory of each database until it is closed.
+afterAll(() => openedDatabases.forEach(sqlite => sqlite.close()));
+
 function measureContentLength(sqlite: SqlJsDatabase) {
   const [tables] = sqlite.exec("select name from sqlite_schema where type = 'table'");
 
@@ -19,6 +24,7 @@ function measureContentLength(sqlite: SqlJsDatabase) {
 /** Real SQLite. On full storage, a commit that adds data rolls back and throws SQLITE_FULL. */
 export function createFakeDatabase(storage: FakeStorage, fileBytes?: Uint8Array) {
   const sqlite = new SqlJs.Database(fileBytes);
+  openedDatabases.push(sqlite);
   const statements: string[] = [];
   let maxContentLength = 0;
 

@@ -13,6 +13,8 @@ export interface StorageCall {
   target: string;
 }
 
+export const STORAGE_RESERVE_PATH = 'storage-reserve.bin';
+
 /** The disk that every fake shares: its files, its capacity and a hook on each access. */
 export class FakeStorage {
   readonly cacheDirectoryUri = 'file:///cache/';
@@ -69,9 +71,11 @@ export class FakeStorage {
   writeAvailableBytes(uri: string, bytes: Uint8Array, sizeBytes = bytes.length) {
     this.removeFile(uri);
     const writtenBytes = Math.min(sizeBytes, this.freeBytes);
+    // Every launch writes the reserve's 16 MiB of zeros. Copies of it would bloat a Jest worker.
+    const contentLength = uri.endsWith(STORAGE_RESERVE_PATH) ? 0 : writtenBytes;
     this.usedBytes += writtenBytes;
     this.filesByUri.set(uri, {
-      bytes: new Uint8Array(bytes.subarray(0, writtenBytes)),
+      bytes: new Uint8Array(bytes.subarray(0, contentLength)),
       sizeBytes: writtenBytes,
       modifiedAtMs: Date.now()
     });
