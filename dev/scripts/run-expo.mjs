@@ -20,7 +20,9 @@ for (const wasmModule of WASM_MODULES) {
 
 process.env.EXPO_OFFLINE = '1';
 process.env.EXPO_NO_TELEMETRY = '1';
+// Headless mode installs no desktop debugger. It would also skip the web dependency check.
 process.env.EXPO_UNSTABLE_HEADLESS = '1';
+process.env.EXPO_NO_WEB_SETUP = '0';
 // The entry point uses dynamic imports to order module evaluation, not to split the bundle.
 process.env.EXPO_NO_METRO_LAZY = '1';
 
