@@ -11,6 +11,7 @@ import { useModalRegistration } from '@/components/ui/modal-stack';
 import { Text, type Tone } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { ColorSchemeScope, useScopedColorScheme } from '@/theme/color-scheme';
+import { mergeClassNames } from '@/theme/merge-class-names';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 
 const SCREEN_MARGIN_PX = 8;
@@ -57,6 +58,8 @@ export function ActionMenu({
 function MenuContent({ actions }: Pick<ActionMenuProps, 'actions'>): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // In the dark scheme, a shadow does not separate the menu from a card below it.
+  const surfaceClassName = useScopedColorScheme() === 'dark' ? 'bg-muted' : 'bg-card';
   useModalRegistration();
 
   return (
@@ -70,7 +73,10 @@ function MenuContent({ actions }: Pick<ActionMenuProps, 'actions'>): ReactElemen
           right: SCREEN_MARGIN_PX
         }}
       >
-        <View className="border-border bg-card w-68 rounded-lg border p-1" style={FLOATING_SHADOW}>
+        <View
+          className={mergeClassNames('border-border w-68 rounded-lg border p-1', surfaceClassName)}
+          style={FLOATING_SHADOW}
+        >
           <ScrollView
             alwaysBounceVertical={false}
             style={{ flexGrow: 0, maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
@@ -95,7 +101,7 @@ function MenuItem({ label, icon, onSelect, isDestructive, disabled }: MenuAction
     <DropdownMenu.Item asChild textValue={label} disabled={disabled} onPress={scheduleAction}>
       <Touchable
         role="menuitem"
-        className="active:bg-muted min-h-12 flex-row items-center gap-3 rounded-md px-3 py-2"
+        className="active:bg-border min-h-12 flex-row items-center gap-3 rounded-md px-3 py-2"
       >
         <Icon icon={icon} tone={isDestructive ? 'danger' : 'muted'} />
         <Text tone={isDestructive ? 'danger' : 'default'} className="flex-1 font-medium">

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Text, type Tone } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 const getButtonClassName = cva('flex-row items-center justify-center gap-2 rounded-lg py-2', {
@@ -40,6 +41,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: ButtonVariant;
   /** At least 48, 56 or 64 px high. */
   size?: 'small' | 'medium' | 'large';
+  /** Hidden at large text sizes, where `label` needs the width. */
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   /** Replaces `icon` with a spinner and ignores presses. */
@@ -57,6 +59,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const tone = CONTENT_TONES[variant];
   const isProminent = size === 'large' && variant === 'primary';
 
@@ -73,7 +76,7 @@ export function Button({
       {...props}
     >
       {isBusy && <Spinner tone={variant === 'primary' ? 'white' : 'accent'} />}
-      {icon && !isBusy && <Icon icon={icon} tone={tone} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} tone={tone} />}
       <Text
         variant={isProminent ? 'large' : 'bodyStrong'}
         tone={tone}

@@ -1,6 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { useAnnouncement } from '@/components/ui/announcement';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/text';
 
 // The text and the buttons scroll separately, so that long text never hides the buttons.
 const MAX_BUTTONS_HEIGHT_FRACTION = 0.45;
+const SCREEN_MARGIN_PX = 8;
 
 export function DialogHost(): ReactElement | null {
   const request = useDialogStore(state => state.request);
@@ -29,6 +31,8 @@ function Dialog({
   onCancel
 }: DialogRequest): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = windowHeight - 2 * (Math.max(insets.top, insets.bottom) + SCREEN_MARGIN_PX);
   const isGuarded = useDoubleTapGuard(title);
   useModalRegistration();
   useAnnouncement(`${title} ${message}`);
@@ -45,12 +49,16 @@ function Dialog({
     <AlertDialog.Root
       open
       onOpenChange={cancelCurrentRequest}
-      className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center px-6 py-16"
+      className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center px-4"
     >
       <Scrim />
-      <AlertDialog.Content className="max-w-dialog border-border bg-card max-h-full w-full overflow-hidden rounded-xl border">
+      <AlertDialog.Content
+        className="max-w-dialog border-border bg-card w-full overflow-hidden rounded-xl border"
+        style={{ maxHeight }}
+      >
         <ScrollView
           className="grow-0"
+          persistentScrollbar
           alwaysBounceVertical={false}
           contentContainerClassName="gap-2 px-5 pt-5 pb-2"
         >

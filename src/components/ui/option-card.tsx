@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface OptionCardProps extends Omit<TouchableProps, 'children'> {
@@ -13,7 +14,7 @@ interface OptionCardProps extends Omit<TouchableProps, 'children'> {
   title: string;
   description: string;
   isSelected: boolean;
-  /** `row` fills the width; `column` shares a row with other options. */
+  /** Puts the icon beside the text or above it. Large text always uses `column`. */
   layout?: 'row' | 'column';
 }
 
@@ -27,7 +28,8 @@ export function OptionCard({
   className,
   ...props
 }: OptionCardProps): ReactElement {
-  const isRow = layout === 'row';
+  const isLargeText = useIsLargeText();
+  const isRow = layout === 'row' && !isLargeText;
   const tone = isSelected ? 'accent' : 'default';
 
   return (
@@ -38,7 +40,7 @@ export function OptionCard({
       accessibilityHint={description}
       className={mergeClassNames(
         'rounded-lg border p-3',
-        isRow ? 'flex-row items-center gap-3' : 'flex-1 gap-1.5',
+        isRow ? 'flex-row items-center gap-3' : 'gap-1.5',
         isSelected ? 'border-accent bg-accent-surface' : 'border-border bg-card',
         className
       )}

@@ -7,12 +7,13 @@ import { useDebouncedCallback } from 'use-debounce';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextInput } from '@/components/ui/text-input';
+import { useIsLargeText } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 const DEBOUNCE_DELAY_MS = 120;
 
 interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
+  /** The accessible name and, unless large text would clip it, the placeholder. */
   label: string;
   /** Debounced. The field holds its own text, so a keystroke renders nothing outside it. */
   onSearch: (query: string) => void;
@@ -22,6 +23,7 @@ interface SearchFieldProps {
 export function SearchField({ label, onSearch, className }: SearchFieldProps): ReactElement {
   const [query, setQuery] = useState('');
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const scheduleSearch = useDebouncedCallback(onSearch, DEBOUNCE_DELAY_MS);
 
   function changeQuery(nextQuery: string): void {
@@ -46,7 +48,7 @@ export function SearchField({ label, onSearch, className }: SearchFieldProps): R
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         value={query}
         onChangeText={changeQuery}
         onFocus={() => setIsFocused(true)}

@@ -11,7 +11,7 @@ import { useSnackbarAnchorHeight } from '@/components/ui/snackbar-anchor';
 import { Text } from '@/components/ui/text';
 import type { TaskProgress } from '@/lib/long-task';
 import { calculateProgressPercent } from '@/lib/progress-percent';
-import { ColorSchemeScope } from '@/theme/color-scheme';
+import { ColorSchemeScope, useScopedColorScheme } from '@/theme/color-scheme';
 import { DURATIONS_MS } from '@/theme/motion';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 
@@ -65,6 +65,7 @@ export function SnackbarHost(): ReactElement | null {
 function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   const { message, action } = request;
   const insets = useSafeAreaInsets();
+  const inverseColorScheme = useScopedColorScheme() === 'dark' ? 'light' : 'dark';
   const anchorHeightPx = useSnackbarAnchorHeight();
 
   useEffect(() => {
@@ -78,7 +79,7 @@ function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   }
 
   return (
-    <ColorSchemeScope colorScheme="dark">
+    <ColorSchemeScope colorScheme={inverseColorScheme}>
       <KeyboardStickyView
         testID="snackbar"
         offset={{ opened: insets.bottom }}

@@ -7,12 +7,14 @@ import { useAnnouncement } from '@/components/ui/announcement';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
+import { useIsLargeText } from '@/theme/font-scale';
 
 interface StatusViewProps {
   title: string;
   message: string;
   icon?: LucideIcon;
   iconTone?: Tone;
+  /** Hidden at large text sizes, where `message` needs the height. */
   illustration?: ReactNode;
   /** Details or actions below `message`. */
   children?: ReactNode;
@@ -27,9 +29,11 @@ export function StatusMessage({
   illustration,
   children
 }: StatusViewProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="grow items-center justify-center p-6">
-      {illustration}
+      {!isLargeText && illustration}
       {icon && (
         <Card className="h-18 w-18 items-center justify-center rounded-xl">
           <Icon icon={icon} tone={iconTone} size={32} />

@@ -1,19 +1,16 @@
-import Hammer from 'lucide-react-native/icons/hammer';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OptionCard } from '@/components/ui/option-card';
 import { Text } from '@/components/ui/text';
 import { PROJECT_DIRECTIONS, type ProjectDirection } from '@/db/schema/enums';
+import { DIRECTION_ICONS } from '@/features/projects/direction-icons';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
+import { useIsLargeText } from '@/theme/font-scale';
 
-// Above this scale, "Teardown" does not fit in half of the narrowest screen.
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
-
-const DIRECTION_OPTIONS = {
-  teardown: { icon: Wrench, description: 'Take it apart, then follow it backwards' },
-  build: { icon: Hammer, description: 'Make it once, then repeat it' }
+const DIRECTION_DESCRIPTIONS: Record<ProjectDirection, string> = {
+  teardown: 'Take it apart, then follow it backwards',
+  build: 'Make it once, then repeat it'
 };
 
 interface DirectionFieldProps {
@@ -22,7 +19,7 @@ interface DirectionFieldProps {
 }
 
 export function DirectionField({ value, onChange }: DirectionFieldProps): ReactElement {
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="gap-1.5">
@@ -30,16 +27,18 @@ export function DirectionField({ value, onChange }: DirectionFieldProps): ReactE
       <View
         role="radiogroup"
         aria-label="Direction"
-        className={isSideBySide ? 'flex-row gap-3' : 'gap-3'}
+        className={isLargeText ? 'gap-3' : 'flex-row gap-3'}
       >
         {PROJECT_DIRECTIONS.map(direction => (
           <OptionCard
             key={direction}
-            layout={isSideBySide ? 'column' : 'row'}
+            layout="column"
+            icon={DIRECTION_ICONS[direction]}
             title={DIRECTION_LABELS[direction]}
+            description={DIRECTION_DESCRIPTIONS[direction]}
+            className={isLargeText ? undefined : 'flex-1'}
             isSelected={direction === value}
             onPress={() => onChange(direction)}
-            {...DIRECTION_OPTIONS[direction]}
           />
         ))}
       </View>

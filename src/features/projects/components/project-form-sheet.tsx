@@ -55,7 +55,7 @@ export function ProjectFormSheet({
         control={control}
         name="title"
         label="Title"
-        placeholder="What are you working on?"
+        placeholder="Such as “Desk lamp”"
         enterKeyHint="done"
         onSubmitEditing={isTitleOnly ? submitForm : undefined}
       />
