@@ -4,8 +4,16 @@ import {
   openAppWithSamples,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
-import { clickButton } from '@tests/e2e/support/user-actions';
+import {
+  clickButton,
+  clickHeaderBack,
+  clickMenuItem,
+  fillField,
+  getButton,
+  getVisibleText
+} from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 
 const LONG_TITLE = 'Grandfather’s portable transistor radio with the cracked dial and loose aerial';
 const LONG_DESCRIPTION = 'Crackles above half volume and cuts out when the aerial moves. '.repeat(
@@ -24,7 +32,7 @@ test('first launch and first project', async ({ page }) => {
   await clickButton(page, 'Save');
   await captureScreen(page, 'home/new-project-invalid');
 
-  await page.getByRole('textbox', { name: 'Title' }).fill('Espresso grinder');
+  await fillField(page, 'Title', 'Espresso grinder');
   await captureScreen(page, 'home/new-project');
 
   await clickButton(page, 'Close');
@@ -39,9 +47,21 @@ test('first launch and first project', async ({ page }) => {
 
   await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-empty');
+
+  await clickHeaderBack(page);
+  await captureScreen(page, 'home/projects-without-photos');
+
+  await clickButton(page, 'Espresso grinder');
+  await clickButton(page, 'Take the first photo');
+  for (const stateNumber of [1, 2, 3]) {
+    await clickButton(page, 'Shutter');
+    await getVisibleText(page, `Saved as state ${stateNumber}`).waitFor();
+  }
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'home/project-untitled-states');
 });
 
-test('projects list, search and project', async ({ page }) => {
+test('projects list and search', async ({ page }) => {
   await openAppWithSamples(page);
   await captureScreen(page, 'home/projects');
 
@@ -49,8 +69,10 @@ test('projects list, search and project', async ({ page }) => {
   await captureScreen(page, 'home/search');
   await page.getByRole('searchbox').fill('carburettor');
   await captureScreen(page, 'home/search-empty');
-  await clickButton(page, 'Clear search');
+});
 
+test('project', async ({ page }) => {
+  await openAppWithSamples(page);
   await clickButton(page, 'Portable radio');
   await captureScreen(page, 'home/project');
 
@@ -60,35 +82,46 @@ test('projects list, search and project', async ({ page }) => {
 
   await clickButton(page, 'Options for state 1');
   await captureScreen(page, 'home/state-menu');
-  await page.getByRole('menuitem', { name: 'Move to position' }).click();
+  await clickMenuItem(page, 'Move to position');
   await captureScreen(page, 'home/move-state');
   await clickButton(page, 'Close');
 
-  const projectMenu = page.getByRole('button', { name: 'Project options' });
-  await projectMenu.click();
+  await clickButton(page, 'Project options');
   await captureScreen(page, 'home/project-menu');
-  await page.getByRole('menuitem', { name: 'Delete project' }).click();
+  await clickMenuItem(page, 'Delete project');
   await captureScreen(page, 'home/delete-project');
   await clickButton(page, 'Cancel');
 
-  await projectMenu.click();
-  await page.getByRole('menuitem', { name: 'Choose cover' }).click();
+  await clickButton(page, 'Project options');
+  await clickMenuItem(page, 'Choose cover');
   await captureScreen(page, 'home/choose-cover');
   await page.getByRole('radio', { name: 'State 2', exact: true }).click();
 
-  await projectMenu.click();
-  await page.getByRole('menuitem', { name: 'Edit details' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
-  await page.getByRole('textbox', { name: 'Description' }).fill(LONG_DESCRIPTION);
+  await clickButton(page, 'Options for state 1');
+  await clickMenuItem(page, 'Move to position');
+  await fillField(page, 'New position', '2');
+  await disableSnackbarTimeout(page);
+  await clickButton(page, 'Move');
+  await getButton(page, /^1\. /).evaluate(row => row.scrollIntoView());
+  await captureScreen(page, 'home/state-moved');
+});
+
+test('long text', async ({ page }) => {
+  await openAppWithSamples(page);
+  await clickButton(page, 'Portable radio');
+  await clickButton(page, 'Project options');
+  await clickMenuItem(page, 'Edit details');
+  await fillField(page, 'Title', LONG_TITLE);
+  await fillField(page, 'Description (optional)', LONG_DESCRIPTION);
   await captureScreen(page, 'home/edit-details');
   await clickButton(page, 'Save');
   await captureScreen(page, 'home/project-long-text');
 
-  await page.getByLabel('Projects, back').click();
+  await clickHeaderBack(page);
   await captureScreen(page, 'home/projects-long-text');
 
   await clickButton(page, `Options for ${LONG_TITLE}`);
   await captureScreen(page, 'home/project-card-menu');
-  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await clickMenuItem(page, 'Rename');
   await captureScreen(page, 'home/rename-project');
 });

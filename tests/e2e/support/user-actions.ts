@@ -9,6 +9,10 @@ export async function clickButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
+export async function clickMenuItem(page: Page, name: string) {
+  await page.getByRole('menuitem', { name, exact: true }).click();
+}
+
 export async function fillField(page: Page, name: string, text: string) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }

@@ -5,7 +5,7 @@ import { markProjectExported } from '@/features/projects/project.repository';
 import { createGuide, type GuideOptions } from '@tests/features/guide/guide-fixture';
 import { renderApp } from '@tests/support/render-app';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
-import { pressButton, pressControl, selectMenuItem } from '@tests/support/user-actions';
+import { pressButton, pressControl, selectMenuItem, typeText } from '@tests/support/user-actions';
 
 const THREE_STATES = [{ changeNote: 'Lid' }, { changeNote: 'Battery' }, { changeNote: 'Board' }];
 
@@ -18,7 +18,7 @@ async function openProject(options?: GuideOptions) {
 
 function getRowLabels() {
   return screen
-    .getAllByRole('button', { name: /^\d+\. / })
+    .getAllByRole('button', { name: /^(\d+\.|State) / })
     .map(row => row.props.accessibilityLabel);
 }
 
@@ -27,7 +27,7 @@ it('titles a row with its note, else its first part, else its number', async () 
     states: [{ changeNote: 'Lid off\nTwo clips' }, { parts: [{ name: 'Fuse' }] }, {}]
   });
 
-  expect(getRowLabels()).toEqual(['1. Lid off', '2. Fuse', '3. State 3']);
+  expect(getRowLabels()).toEqual(['1. Lid off', '2. Fuse', 'State 3']);
 });
 
 it('points an empty project to the three capture options', async () => {
@@ -89,7 +89,7 @@ it('returns to the projects list when the project is deleted', async () => {
 describe('reordering', () => {
   async function moveFirstState(positionText: string) {
     await selectMenuItem('Options for state 1', 'Move to position');
-    fireEvent.changeText(screen.getByLabelText('New position'), positionText);
+    typeText('New position', positionText);
     await pressButton('Move');
   }
 

@@ -61,7 +61,7 @@ export function MoveStateSheet({
       <Card>
         <ListRow
           title={formatStateTitle(state)}
-          subtitle={`Now at position ${state.position + 1} of ${stateCount}`}
+          subtitle={`Position ${state.position + 1} of ${stateCount}`}
           numberOfLines={2}
           leading={
             <PhotoThumbnail thumbnailPath={state.thumbnailPath} className="h-12 w-12 rounded-sm" />

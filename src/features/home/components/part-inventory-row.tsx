@@ -16,6 +16,7 @@ import type { PartGroup } from '@/features/home/part-inventory.repository';
 import { formatPartLabel } from '@/features/parts/part-label';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsLargeText } from '@/theme/font-scale';
 
 function GroupHeader({ group }: { group: PartGroup }): ReactElement {
   return (
@@ -37,6 +38,7 @@ interface PartInventoryRowProps {
 
 export function PartInventoryRow({ group, useIndex, guide }: PartInventoryRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const part = group.uses[useIndex];
   const { stateId, position, note, containerLabel, thumbnailPath } = part;
   const rowCount = group.uses.length;
@@ -76,7 +78,7 @@ export function PartInventoryRow({ group, useIndex, guide }: PartInventoryRowPro
             {containerLabel !== null && <Chip label={containerLabel} icon={Tag} />}
           </View>
         </View>
-        <Icon icon={ChevronRight} tone="muted" />
+        {!isLargeText && <Icon icon={ChevronRight} tone="muted" />}
       </Touchable>
     </CardSegment>
   );

@@ -20,6 +20,8 @@ import { calculateProgressPercent } from '@/lib/progress-percent';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsLargeText } from '@/theme/font-scale';
+import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface ProjectCardProps {
   project: ProjectSummary;
@@ -64,6 +66,7 @@ function ProjectProgress({ percent }: { percent: number }): ReactElement {
 
 export function ProjectCard({ project, onRename }: ProjectCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const percent = calculateProgressPercent(project.completedCount, project.stepCount);
 
   return (
@@ -71,7 +74,7 @@ export function ProjectCard({ project, onRename }: ProjectCardProps): ReactEleme
       <Touchable
         aria-label={project.title}
         aria-valuetext={`${formatDetails(project, ', ')}, ${percent}% done`}
-        className="flex-row items-center gap-3 p-3"
+        className={mergeClassNames('gap-3 p-3', !isLargeText && 'flex-row items-center')}
         onPress={() => navigation.navigate('Project', { projectId: project.id })}
       >
         <ProjectCover
@@ -79,8 +82,8 @@ export function ProjectCard({ project, onRename }: ProjectCardProps): ReactEleme
           direction={project.direction}
           className="border-border h-21 w-21 rounded-md border"
         />
-        <View className="flex-1 gap-1">
-          <Text variant="bodyStrong" numberOfLines={2} className="pr-9">
+        <View className={mergeClassNames('gap-1', !isLargeText && 'flex-1')}>
+          <Text variant="bodyStrong" numberOfLines={2} className={isLargeText ? undefined : 'pr-9'}>
             {project.title}
           </Text>
           <Text variant="small" tone="muted">
@@ -100,6 +103,7 @@ export function ProjectCard({ project, onRename }: ProjectCardProps): ReactEleme
 export function InProgressCard({ project, onRename }: ProjectCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { store } = useAppServices();
+  const isLargeText = useIsLargeText();
   const percent = calculateProgressPercent(project.completedCount, project.stepCount);
 
   function openProject(): void {
@@ -113,7 +117,12 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
 
   return (
     <Card className="mb-3">
-      <Touchable aria-hidden tabIndex={-1} className="aspect-9/4" onPress={openProject}>
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        className={isLargeText ? 'aspect-4/1' : 'aspect-9/4'}
+        onPress={openProject}
+      >
         <ProjectCover
           thumbnailPath={project.coverThumbnailPath}
           direction={project.direction}
@@ -131,13 +140,13 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
             {project.title}
           </Text>
           <Text variant="small" tone="muted">
-            {formatDetails(project, ' · ')}
+            {formatDetails(project, isLargeText ? '\n' : ' · ')}
           </Text>
         </Touchable>
         <ProjectMenu project={project} onRename={onRename} />
       </View>
       <View className="flex-row flex-wrap items-center justify-end gap-3 px-3 pb-3">
-        <View className="min-w-32 grow">
+        <View className="min-w-26 grow">
           <ProjectProgress percent={percent} />
         </View>
         <Button

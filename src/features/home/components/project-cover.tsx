@@ -1,11 +1,10 @@
-import Hammer from 'lucide-react-native/icons/hammer';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import type { ProjectDirection } from '@/db/schema/enums';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
+import { DIRECTION_ICONS } from '@/features/projects/direction-icons';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface ProjectCoverProps {
@@ -26,7 +25,7 @@ export function ProjectCover({
 
   return (
     <View className={mergeClassNames('bg-accent-surface items-center justify-center', className)}>
-      <Icon icon={direction === 'teardown' ? Wrench : Hammer} tone="accent" size={28} />
+      <Icon icon={DIRECTION_ICONS[direction]} tone="accent" size={28} />
     </View>
   );
 }

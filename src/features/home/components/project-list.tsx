@@ -50,7 +50,7 @@ export function ProjectList({ projects, onRename }: ProjectListProps): ReactElem
       renderItem={renderItem}
       getItemType={getItemType}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
-      ListHeaderComponent={<UnsavedShotCard className="mb-3" />}
+      ListHeaderComponent={<UnsavedShotCard className="mt-2 mb-1" />}
       // An opened project moves to the top, and must not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
 import { getStorageUsage } from '@/features/settings/storage-usage.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
+import { useIsLargeText } from '@/theme/font-scale';
 
 /** The share sheet does not confirm that a file was saved, so the text says only that it was made. */
 function formatExportStatus({ lastExportedAt }: Project): string {
@@ -25,21 +26,20 @@ interface ProjectOverviewProps {
 
 export function ProjectOverview({ project, stateCount }: ProjectOverviewProps): ReactElement {
   const { totalBytes } = useQuery(getStorageUsage, project.id);
+  const isLargeText = useIsLargeText();
   const details = [
-    DIRECTION_LABELS[project.direction],
-    formatCount(stateCount, 'state'),
+    `${DIRECTION_LABELS[project.direction]} · ${formatCount(stateCount, 'state')}`,
     `${prettyBytes(totalBytes)} used`
   ];
 
   return (
-    <View className="gap-1">
+    <View className="gap-1.5">
       <Text role="heading" variant="title">
         {project.title}
       </Text>
-      {project.description !== null && <ProjectDescription description={project.description} />}
-      <View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="small" tone="muted">
-          {details.join(' · ')}
+          {details.join(isLargeText ? '\n' : ' · ')}
         </Text>
         {stateCount > 0 && (
           <Text variant="small" tone="muted">
@@ -47,6 +47,7 @@ export function ProjectOverview({ project, stateCount }: ProjectOverviewProps): 
           </Text>
         )}
       </View>
+      {project.description !== null && <ProjectDescription description={project.description} />}
     </View>
   );
 }

@@ -10,11 +10,14 @@ import type { SearchMatch } from '@/features/home/search.repository';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsLargeText } from '@/theme/font-scale';
 
 const THUMBNAIL_CLASS_NAME = 'border-border h-14 w-14 rounded-sm border';
 
 export function SearchResultRow({ match }: { match: SearchMatch }): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   const context =
     match.kind === 'project'
       ? `Project · ${DIRECTION_LABELS[match.direction]}`
@@ -41,19 +44,19 @@ export function SearchResultRow({ match }: { match: SearchMatch }): ReactElement
         <PhotoThumbnail thumbnailPath={match.thumbnailPath} className={THUMBNAIL_CLASS_NAME} />
       )}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {match.title}
         </Text>
         {match.excerpt !== undefined && (
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small" numberOfLines={maxLineCount}>
             {match.excerpt}
           </Text>
         )}
-        <Text variant="small" tone="muted" numberOfLines={1}>
+        <Text variant="small" tone="muted" numberOfLines={isLargeText ? 2 : 1}>
           {context}
         </Text>
       </View>
-      <Icon icon={ChevronRight} tone="muted" />
+      {!isLargeText && <Icon icon={ChevronRight} tone="muted" />}
     </Touchable>
   );
 }

@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useAnnouncement } from '@/components/ui/announcement';
 import { CardSegment } from '@/components/ui/card';
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { StatusMessage } from '@/components/ui/status-view';
 import { Text } from '@/components/ui/text';
 import { useQuery } from '@/db/use-query';
+import { NoMatchesView } from '@/features/home/components/no-matches-view';
 import { SearchResultRow } from '@/features/home/components/search-result-row';
 import {
   MAX_STATE_MATCH_COUNT,
@@ -27,15 +25,11 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   useAnnouncement(summary);
 
   if (matches.length === 0) {
-    // At the top, because the keyboard covers the centre of the screen.
     return (
-      <ScrollView keyboardDismissMode="on-drag">
-        <StatusMessage
-          icon={SearchX}
-          title="No matches"
-          message="Try another word from a title, description, note, part or bag label."
-        />
-      </ScrollView>
+      <NoMatchesView
+        title="No matches"
+        message="Try another word from a title, description, note, part or bag label."
+      />
     );
   }
 

@@ -8,7 +8,7 @@ function askToInsertAtCurrentStep(): Promise<boolean | null> {
   return showChoiceDialog({
     title: 'Where should new photos go?',
     message:
-      'You are following this guide in reverse, so a photo at the end of the project becomes step 1. Your answer is kept until you reset the guide.',
+      'This guide runs in reverse, so a photo at the end becomes step 1. Your answer is kept until you reset the guide.',
     choices: [
       { value: true, label: 'At the current step', variant: 'primary' },
       { value: false, label: 'At the end' }

@@ -75,12 +75,9 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
   return (
     <Screen
       footer={
-        <Button
-          label="Use default cover"
-          variant="secondary"
-          disabled={!project?.coverPhotoId}
-          onPress={() => saveCover(null)}
-        />
+        project?.coverPhotoId ? (
+          <Button label="Use default cover" variant="secondary" onPress={() => saveCover(null)} />
+        ) : null
       }
     >
       <FlashList
