@@ -39,13 +39,14 @@ export function StorageCard(): ReactElement {
           </Text>
         )}
       </View>
-      <View className="bg-muted h-2.5 flex-row gap-0.5 overflow-hidden rounded-xs">
-        {categories
-          .filter(({ bytes }) => bytes > 0)
-          .map(({ label, bytes, className }) => (
+      {/* A bar of one category would look like full storage. */}
+      {photoBytes > 0 && videoBytes > 0 && (
+        <View className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-xs">
+          {categories.map(({ label, bytes, className }) => (
             <View key={label} className={className} style={{ flexGrow: bytes, minWidth: 4 }} />
           ))}
-      </View>
+        </View>
+      )}
       <View className="flex-row flex-wrap gap-x-4">
         {categories.map(({ label, bytes, className }) => (
           <View key={label} className="flex-row items-center gap-1.5">
