@@ -2,6 +2,8 @@ import { getFrameDecodeMs } from '@/features/video/frame-times';
 import type { TimelineMarker } from '@/features/video/marker.repository';
 import type { Timeline } from '@/features/video/timeline';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface MarkerFrame {
   /** Becomes the state's `sourceTimeMs`. */
   timeMs: number;
@@ -45,5 +47,6 @@ export function describeMarkerFrame(
   if (deltaMs === 0) {
     return 'Sharpest frame';
   }
-  return `Sharper frame, ${Math.abs(deltaMs)} ms ${deltaMs > 0 ? 'later' : 'earlier'}`;
+  const offset = [Math.abs(deltaMs), 'ms', deltaMs > 0 ? 'later' : 'earlier'];
+  return `Sharper frame, ${offset.join(NO_BREAK_SPACE)}`;
 }

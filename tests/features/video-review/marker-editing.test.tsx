@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { getVideoSourceSummaries } from '@/features/video/video-source.repository';
 import { advanceTime, pressButton, pressControl } from '@tests/support/user-actions';
@@ -87,6 +87,16 @@ it('restores a deleted marker with its exact-frame choice on Undo', async () => 
   expect(listRowLabels()).toEqual(['Marker 1, 0:01.000, Exact frame']);
 });
 
+it('hides the snackbar of a deletion when a marker is added', async () => {
+  await renderReview({ markerTimesMs: [1000], sharpen: false });
+  await pressButton('Delete marker 1');
+  await screen.findByText('Marker deleted');
+
+  await pressButton('Add marker');
+
+  expect(screen.queryByText('Marker deleted')).toBeNull();
+});
+
 it('scores every marker in the background', async () => {
   await renderReview({ segments: [{ sharpTimesMs: [1066, 4868] }], markerTimesMs: [1000, 5000] });
 
@@ -139,4 +149,29 @@ it.each([
   await pressButton('Add marker');
 
   expect(await screen.findByText(`Sharper frame, 297 ms ${side}`)).toBeOnTheScreen();
+});
+
+describe('at 200% text size', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('turns sharpening off from the list', async () => {
+    await renderReview({ markerTimesMs: [1000] });
+
+    await pressControl('switch', 'Sharpen frames');
+
+    expect(listRowLabels()).toEqual(['Marker 1, 0:01.000, Exact frame']);
+  });
+
+  it('moves the selected marker', async () => {
+    await renderReview({ markerTimesMs: [1000], sharpen: false });
+    await pressButton(/^Marker 1/);
+    await dragTimelineTo(0.5);
+
+    await pressButton('Move here');
+
+    expect(listRowLabels()).toEqual(['Marker 1, 0:30.000, Exact frame']);
+  });
 });

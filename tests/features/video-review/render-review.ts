@@ -25,7 +25,7 @@ export function listRowLabels() {
   // The list recycles its rows, so their order in the tree is not the order on screen.
   return screen
     .queryAllByRole('button', { name: /^(Marker \d|Suggestion at)/ })
-    .map((row): string => row.props.accessibilityLabel)
+    .map((row): string => row.props.accessibilityLabel.replace(/\s/g, ' '))
     .sort((first, second) => getTimestamp(first).localeCompare(getTimestamp(second)));
 }
 

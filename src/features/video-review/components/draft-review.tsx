@@ -1,17 +1,15 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
 import { TaskProgressView } from '@/components/ui/task-progress-view';
 import type { ReviewDraft } from '@/db/schema/video-tables';
 import { useQuery } from '@/db/use-query';
+import { MarkersHeader } from '@/features/video-review/components/markers-header';
 import { ReviewFooter } from '@/features/video-review/components/review-footer';
 import { ReviewHeader } from '@/features/video-review/components/review-header';
 import { ReviewList } from '@/features/video-review/components/review-list';
@@ -48,7 +46,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
     frameSource,
     extraction.isRunning ? [] : markers.filter(marker => needsScore(marker, draft.sharpen))
   );
-  const { playerHeightPx, canEnlargeVideo, isCompact } = useReviewLayout(session);
+  const { playerHeightPx, canEnlargeVideo, switchPlacement } = useReviewLayout(session);
   const items = listReviewItems(markers, suggestions.timesMs);
 
   function selectTick(tick: TimelineTick): void {
@@ -82,7 +80,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
         <ReviewFooter
           draft={draft}
           markerCount={markers.length}
-          isCompact={isCompact}
+          switchPlacement={switchPlacement}
           onExtract={startExtraction}
         />
       }
@@ -113,9 +111,7 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
         ticks={listReviewTicks(items, extractedStates, editing.selectedId)}
         onTickPress={selectTick}
       />
-      <SectionHeader title="Markers" className="max-w-content mt-0 w-full self-center pr-2 pl-4">
-        <Button label="Add marker" variant="text" size="small" icon={Plus} onPress={addMarker} />
-      </SectionHeader>
+      <MarkersHeader onAddMarker={addMarker} />
       {!isVideoEnlarged && (
         <View className="max-w-content min-h-24 w-full flex-1 self-center">
           <ReviewList
@@ -123,7 +119,8 @@ export function DraftReview({ session, draft }: DraftReviewProps): ReactElement 
             items={items}
             editing={editing}
             suggestions={suggestions}
-            sharpen={draft.sharpen}
+            draft={draft}
+            hasSharpenSwitch={switchPlacement === 'inList'}
             failedScoringTimesMs={failedScoringTimesMs}
           />
         </View>

@@ -2,36 +2,39 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { FrameThumbnail } from '@/features/video-review/components/frame-thumbnail';
+import { FrameRow } from '@/features/video-review/components/frame-row';
 import type { MarkerEditing } from '@/features/video-review/hooks/use-marker-editing';
 import { describeMarkerFrame, getMarkerFrame } from '@/features/video-review/marker-frame';
 import { getFrameStartMs } from '@/features/video/frame-times';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
 import type { TimelineMarker } from '@/features/video/marker.repository';
 import { formatFrameTime } from '@/features/video/time-format';
-
-// Leaves the timestamp its width at large text sizes.
-const MAX_ACTION_FONT_SCALE = 1.3;
-// Keeps the marker number and its timestamp on one line.
-const MAX_TITLE_FONT_SCALE = 1.7;
+import { useIsLargeText } from '@/theme/font-scale';
 
 function RowAction({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  if (useIsLargeText()) {
+    return (
+      <Button
+        label={label}
+        variant="tonal"
+        size="small"
+        className="rounded-none pt-0"
+        onPress={onPress}
+      />
+    );
+  }
+
   return (
     <Touchable
       aria-label={label}
       className="min-h-12 max-w-20 min-w-12 justify-center pl-1"
       onPress={onPress}
     >
-      <Text
-        variant="label"
-        tone="accent"
-        maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
-        className="text-right"
-      >
+      <Text variant="label" tone="accent" className="text-right">
         {label}
       </Text>
     </Touchable>
@@ -92,29 +95,30 @@ export function MarkerRow({
   const timestamp = formatFrameTime(session.timeline, marker.timeMs);
   const description = describeMarkerFrame(marker, { sharpen, hasScoringFailed });
   const { decodeMs } = getMarkerFrame(session.timeline, marker, sharpen);
+  const isLargeText = useIsLargeText();
+  const action = isSelected && <MarkerAction {...actionProps} />;
 
   return (
-    <ListRow
-      aria-label={`Marker ${markerNumber}, ${timestamp}, ${description}`}
-      aria-selected={isSelected}
-      title={`${markerNumber}  ·  ${timestamp}`}
-      subtitle={description}
-      maxTitleFontScale={MAX_TITLE_FONT_SCALE}
-      isHighlighted={isSelected}
-      leading={<FrameThumbnail session={session} timeMs={decodeMs} />}
-      actions={
-        <>
-          {isSelected && <MarkerAction {...actionProps} />}
-          <IconButton
-            icon={Trash2}
-            label={`Delete marker ${markerNumber}`}
-            tone="muted"
-            isLocked={isDeletionLocked}
-            onPress={() => editing.deleteMarkerWithUndo(marker)}
-          />
-        </>
-      }
-      onPress={onPress}
-    />
+    <>
+      <FrameRow
+        session={session}
+        decodeMs={decodeMs}
+        label={`Marker ${markerNumber}, ${timestamp}, ${description}`}
+        title={`${markerNumber}  ·  ${timestamp}`}
+        subtitle={description}
+        isSelected={isSelected}
+        onPress={onPress}
+      >
+        {!isLargeText && action}
+        <IconButton
+          icon={Trash2}
+          label={`Delete marker ${markerNumber}`}
+          tone="muted"
+          isLocked={isDeletionLocked}
+          onPress={() => editing.deleteMarkerWithUndo(marker)}
+        />
+      </FrameRow>
+      {isLargeText && action}
+    </>
   );
 }

@@ -1,46 +1,34 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
-import { SwitchRow } from '@/components/ui/switch-row';
 import type { ReviewDraft } from '@/db/schema/video-tables';
-import { updateOpenDraft } from '@/features/video/draft.repository';
+import { SharpenSwitch } from '@/features/video-review/components/sharpen-switch';
+import type { SwitchPlacement } from '@/features/video-review/hooks/use-review-layout';
 import { formatCount } from '@/lib/text';
-
-/** Up to this scale, the compact label wraps into two lines of one word. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ReviewFooterProps {
   draft: ReviewDraft;
   markerCount: number;
-  /** Puts the switch beside the button instead of above it. */
-  isCompact: boolean;
+  switchPlacement: SwitchPlacement;
   onExtract: () => void;
 }
 
 export function ReviewFooter({
   draft,
   markerCount,
-  isCompact,
+  switchPlacement,
   onExtract
 }: ReviewFooterProps): ReactElement {
-  const runTransaction = useTransaction();
+  const isCompact = switchPlacement === 'besideButton';
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
-      <View className={isCompact ? 'w-36' : 'w-full'}>
-        <SwitchRow
-          label="Sharpen frames"
-          description={isCompact ? undefined : 'Use the clearest frame near each marker'}
-          value={draft.sharpen}
-          maxTitleFontScale={isCompact ? MAX_LABEL_FONT_SCALE : undefined}
-          className="-mx-3.5 -my-2"
-          onChange={sharpen =>
-            runTransaction(transaction => updateOpenDraft(transaction, draft.id, { sharpen }))
-          }
-        />
-      </View>
+      {switchPlacement !== 'inList' && (
+        <View className={isCompact ? 'w-36' : 'w-full'}>
+          <SharpenSwitch draft={draft} isCompact={isCompact} />
+        </View>
+      )}
       <Button
         label={
           markerCount === 0 ? 'Extract states' : `Extract ${formatCount(markerCount, 'state')}`

@@ -1,13 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { Card, CardSegment } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
+import type { ReviewDraft } from '@/db/schema/video-tables';
 import { MarkerRow } from '@/features/video-review/components/marker-row';
+import { SharpenSwitch } from '@/features/video-review/components/sharpen-switch';
 import { SuggestionPanel } from '@/features/video-review/components/suggestion-panel';
 import { SuggestionRow } from '@/features/video-review/components/suggestion-row';
 import type { MarkerEditing } from '@/features/video-review/hooks/use-marker-editing';
@@ -15,6 +18,9 @@ import type { Suggestions } from '@/features/video-review/hooks/use-suggestions'
 import type { ReviewItem } from '@/features/video-review/review-items';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
 import { useReduceMotion } from '@/theme/use-reduce-motion';
+
+// The last row can scroll clear of the Undo snackbar.
+const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingBottom: 64 };
 
 function EmptyList(): ReactElement {
   return (
@@ -33,7 +39,8 @@ interface ReviewListProps {
   items: ReviewItem[];
   editing: MarkerEditing;
   suggestions: Suggestions;
-  sharpen: boolean;
+  draft: ReviewDraft;
+  hasSharpenSwitch: boolean;
   failedScoringTimesMs: number[];
 }
 
@@ -42,7 +49,8 @@ export function ReviewList({
   items,
   editing,
   suggestions,
-  sharpen,
+  draft,
+  hasSharpenSwitch,
   failedScoringTimesMs
 }: ReviewListProps): ReactElement {
   const listRef = useRef<FlashListRef<ReviewItem>>(null);
@@ -78,7 +86,7 @@ export function ReviewList({
         editing={editing}
         marker={item.marker}
         markerNumber={item.markerNumber}
-        sharpen={sharpen}
+        sharpen={draft.sharpen}
         isDeletionLocked={isDeletionLocked}
         hasScoringFailed={failedScoringTimesMs.includes(item.timeMs)}
         onPress={() => editing.selectItem(item)}
@@ -108,9 +116,16 @@ export function ReviewList({
       )}
       // The default would scroll the panel out of view when it appears above the rows.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={<SuggestionPanel suggestions={suggestions} />}
       ListEmptyComponent={isScanning || suggestions.emptyOutcome ? null : EmptyList}
+      ListFooterComponent={
+        hasSharpenSwitch ? (
+          <View className="pt-4">
+            <SharpenSwitch draft={draft} />
+          </View>
+        ) : null
+      }
     />
   );
 }

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
-import { FrameThumbnail } from '@/features/video-review/components/frame-thumbnail';
+import { FrameRow } from '@/features/video-review/components/frame-row';
 import { getFrameDecodeMs } from '@/features/video/frame-times';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
 import { formatFrameTime } from '@/features/video/time-format';
@@ -31,33 +30,28 @@ export function SuggestionRow({
 
   return (
     <>
-      <ListRow
-        aria-label={`Suggestion at ${timestamp}`}
-        aria-selected={isSelected}
+      <FrameRow
+        session={session}
+        decodeMs={getFrameDecodeMs(session.timeline, timeMs)}
+        label={`Suggestion at ${timestamp}`}
         title={timestamp}
         subtitle="Suggested"
-        isHighlighted={isSelected}
-        leading={
-          <FrameThumbnail session={session} timeMs={getFrameDecodeMs(session.timeline, timeMs)} />
-        }
-        actions={
-          <>
-            <IconButton
-              icon={Check}
-              label={`Accept suggestion at ${timestamp}`}
-              tone="accent"
-              onPress={onAccept}
-            />
-            <IconButton
-              icon={X}
-              label={`Dismiss suggestion at ${timestamp}`}
-              tone="muted"
-              onPress={onDismiss}
-            />
-          </>
-        }
+        isSelected={isSelected}
         onPress={onPress}
-      />
+      >
+        <IconButton
+          icon={Check}
+          label={`Accept suggestion at ${timestamp}`}
+          tone="accent"
+          onPress={onAccept}
+        />
+        <IconButton
+          icon={X}
+          label={`Dismiss suggestion at ${timestamp}`}
+          tone="muted"
+          onPress={onDismiss}
+        />
+      </FrameRow>
       <View className="bg-warning absolute top-3.5 bottom-3.5 left-1.25 w-1 rounded-full" />
     </>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDeletion } from '@/components/hooks/use-deletion';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { announceMessage } from '@/components/ui/announcement';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
 import { useAppServices } from '@/db/app-services';
 import type { ReviewDraft } from '@/db/schema/video-tables';
 import { getMarkerFrame } from '@/features/video-review/marker-frame';
@@ -54,6 +54,13 @@ export function useMarkerEditing(
     });
   }
 
+  function confirmPlacement(message: string): void {
+    // The snackbar of an earlier edit would cover the marker's row.
+    hideSnackbar();
+    haptics.playHaptic('commit');
+    announceMessage(message);
+  }
+
   function selectItem(item: ReviewItem): void {
     setSelectedId(item.id);
     if (item.kind === 'marker') {
@@ -74,8 +81,7 @@ export function useMarkerEditing(
     if (result.isMerged) {
       showSnackbar('There is already a marker here');
     } else {
-      haptics.playHaptic('commit');
-      announceMessage(`Marker added at ${formatFrameTime(timeline, timeMs)}`);
+      confirmPlacement(`Marker added at ${formatFrameTime(timeline, timeMs)}`);
     }
   }
 
@@ -86,11 +92,10 @@ export function useMarkerEditing(
       return;
     }
     setSelectedId(result.markerId);
-    haptics.playHaptic('commit');
     if (result.isMerged) {
       offerUndo('Markers merged', marker);
     } else {
-      announceMessage(`Marker moved to ${formatFrameTime(timeline, timeMs)}`);
+      confirmPlacement(`Marker moved to ${formatFrameTime(timeline, timeMs)}`);
     }
   }
 
