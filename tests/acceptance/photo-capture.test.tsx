@@ -15,7 +15,7 @@ it('check 2: after 3 photos are taken as new states, the Project screen lists 3 
   await pressButton('Shutter');
   await pressButton('Close');
 
-  expect(await screen.findAllByRole('button', { name: /^(\d)\. State \1$/ })).toHaveLength(3);
+  expect(await screen.findAllByRole('button', { name: /^State \d$/ })).toHaveLength(3);
   expect(getStoredStates(app.services).map(state => state.position)).toEqual([0, 1, 2]);
 });
 

@@ -76,7 +76,7 @@ it('keeps the shots that were queued for saving when the app was killed', async 
 });
 
 describe('a double tap', () => {
-  it.each(['Photo capture', 'Record session', 'Follow guide', '1. State 1'])(
+  it.each(['Photo capture', 'Record session', 'Follow guide', 'State 1'])(
     'on %s opens one screen',
     async buttonName => {
       const app = await openProject();

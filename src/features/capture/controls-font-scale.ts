@@ -1,2 +1,2 @@
-/** Above this scale, the status text wraps and the controls panel grows over the viewfinder. */
+/** Above this scale, a camera screen's text wraps and covers more of the viewfinder. */
 export const MAX_CONTROLS_FONT_SCALE = 1.3;

@@ -5,20 +5,20 @@ import type { Photo } from '@/db/schema/project-tables';
 import type { Transaction } from '@/db/transaction';
 import { limitLongEdge, type Size } from '@/lib/image-size';
 import { assertCompleteJpeg } from '@/lib/jpeg';
+import type { RotationDegrees } from '@/lib/rotation';
 import { resolveDocumentUri, storeCacheFile } from '@/platform/file-locations';
 import type { CryptoService } from '@/platform/services/crypto';
 import type { FileService } from '@/platform/services/files';
-import type { DecodedImage, ImageEncodingOptions } from '@/platform/services/images';
+import type { DecodedImage } from '@/platform/services/images';
 
 export type PhotoPaths = Pick<Photo, 'path' | 'thumbnailPath'>;
 /** The columns of a photo that describe its files. */
 export type PhotoFile = Omit<Photo, 'id' | 'projectId' | 'createdAt'>;
-type Rotation = ImageEncodingOptions['rotationDegrees'];
 
 interface JpegSettings {
   maxEdgePx: number;
   quality: number;
-  rotationDegrees?: Rotation;
+  rotationDegrees?: RotationDegrees;
 }
 
 export const THUMBNAIL_EDGE_PX = 640;
@@ -55,7 +55,7 @@ export async function writeThumbnail(
   files: FileService,
   image: DecodedImage,
   thumbnailPath: string,
-  rotationDegrees?: Rotation
+  rotationDegrees?: RotationDegrees
 ): Promise<number> {
   const settings = { ...THUMBNAIL_SETTINGS, rotationDegrees };
   const { content } = await writeJpeg(files, image, thumbnailPath, settings);
@@ -70,7 +70,7 @@ export async function writePhotoFiles(
   { files, crypto }: Pick<AppServices, 'files' | 'crypto'>,
   image: DecodedImage,
   { path, thumbnailPath }: PhotoPaths,
-  rotationDegrees?: Rotation
+  rotationDegrees?: RotationDegrees
 ): Promise<PhotoFile> {
   try {
     const settings = { ...PHOTO_SETTINGS, rotationDegrees };
@@ -86,7 +86,7 @@ export async function writePhotoFiles(
 interface PhotoCommit {
   /** A local image file, which is left in place. */
   sourceUri: string;
-  rotationDegrees?: Rotation;
+  rotationDegrees?: RotationDegrees;
   writeRows: (transaction: Transaction, file: PhotoFile) => void;
 }
 

@@ -1,13 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import { Image } from 'expo-image';
 
+import { deleteProjectWithShots } from '@/features/capture/pending-shot.service';
 import { openCamera } from '@tests/features/capture/open-camera';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
 import { createProject } from '@tests/support/factories';
 import { failCalls } from '@tests/support/fail-calls';
 import { getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
-import { pressButton, selectMenuItem } from '@tests/support/user-actions';
+import { advanceTime, pressButton, selectMenuItem } from '@tests/support/user-actions';
 
 const CARD_NAME = /1 unsaved photo/;
 
@@ -63,6 +65,18 @@ describe('a Photo capture shot whose save fails', () => {
     await screen.findByRole('button', { name: 'Keypad' });
     expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
   });
+});
+
+it('reports no failure for a shot whose project is deleted during its save', async () => {
+  const { services } = await openCamera({ states: 1 });
+  const [{ projectId }] = getStoredStates(services);
+  jest.spyOn(services.crypto, 'computeSha256').mockReturnValueOnce(delay(1000).then(() => ''));
+  await pressButton('Shutter');
+
+  await act(() => deleteProjectWithShots(services, projectId));
+  await advanceTime(1000);
+
+  expect(screen.queryByText('This photo is not saved yet')).toBeNull();
 });
 
 it('replaces a photo with a slot camera shot after a kill only once the user confirms', async () => {

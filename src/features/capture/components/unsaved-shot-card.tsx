@@ -30,26 +30,32 @@ export function UnsavedShotCard({
 
   return shots.length === 0 ? null : (
     <Card className={className}>
-      <UnsavedShotRow key={shots[0].path} shot={shots[0]} shotCount={shots.length} />
+      <UnsavedShotRow
+        key={shots[0].path}
+        shot={shots[0]}
+        shotCount={shots.length}
+        hasProjectTitle={projectId === undefined}
+      />
     </Card>
   );
 }
 
-function UnsavedShotRow({
-  shot,
-  shotCount
-}: {
+interface UnsavedShotRowProps {
   shot: PendingShot;
   shotCount: number;
-}): ReactElement {
+  hasProjectTitle: boolean;
+}
+
+function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProps): ReactElement {
   const project = useQuery(findProject, shot.projectId);
   const [isOpen, setIsOpen] = useState(false);
+  const dateText = `Taken ${formatRelativeDay(shot.takenAt)}`;
 
   return (
     <>
       <ListRow
         title={formatCount(shotCount, 'unsaved photo')}
-        subtitle={project && `Taken ${formatRelativeDay(shot.takenAt)} · ${project.title}`}
+        subtitle={hasProjectTitle && project ? `${dateText} · ${project.title}` : dateText}
         numberOfLines={2}
         className="py-0.5"
         leading={

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { SheetFooter } from '@/components/ui/sheet-footer';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Spinner } from '@/components/ui/spinner';
 import { useAppServices } from '@/db/app-services';
@@ -40,6 +39,12 @@ export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps
     }
   }
 
+  const saveControl = state ? (
+    <SlotList stateId={state.id} onSelect={slot => saveToSlot(state, slot)} />
+  ) : (
+    <Button label="Save as a new state" disabled={isSaving} onPress={() => saveAsNewState()} />
+  );
+
   return (
     <Sheet
       isOpen
@@ -63,24 +68,16 @@ export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps
         )}
         {isSaving && <Spinner size="large" />}
       </View>
-      {isReadable && state && (
-        <SlotList stateId={state.id} onSelect={slot => saveToSlot(state, slot)} />
-      )}
-      <SheetFooter>
-        {isReadable && !state && (
-          <Button
-            label="Save as a new state"
-            disabled={isSaving}
-            onPress={() => saveAsNewState()}
-          />
-        )}
+      <View className="gap-1">
+        {isReadable && saveControl}
         <Button
           label="Discard"
-          variant="danger"
+          variant={isReadable ? 'text' : 'danger'}
+          size="small"
           disabled={isSaving}
           onPress={() => discardShot()}
         />
-      </SheetFooter>
+      </View>
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { useAppServices } from '@/db/app-services';
+import { MAX_CONTROLS_FONT_SCALE } from '@/features/capture/controls-font-scale';
 import type { CameraController } from '@/features/capture/hooks/use-camera';
 import type { Size } from '@/lib/image-size';
 import type { CameraViewProps } from '@/platform/services/camera';
@@ -74,7 +75,12 @@ export function Viewfinder({
       </View>
       {hint !== undefined && (
         <View pointerEvents="none" className="bg-overlay m-3 self-center rounded-lg px-3 py-1.5">
-          <Text variant="small" tone="white" className="text-center font-medium">
+          <Text
+            variant="small"
+            tone="white"
+            maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+            className="text-center font-medium"
+          >
             {hint}
           </Text>
         </View>
@@ -83,11 +89,21 @@ export function Viewfinder({
         className="bg-overlay absolute mb-3 w-64 flex-row items-center gap-2 self-center rounded-full px-4"
         style={{ bottom: coveredHeight }}
       >
-        <Text aria-hidden variant="caption" tone="white">
+        <Text
+          aria-hidden
+          variant="caption"
+          tone="white"
+          maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+        >
           1×
         </Text>
         <Slider label="Zoom" value={zoom} onChange={setZoom} className="flex-1" />
-        <Text aria-hidden variant="caption" tone="white">
+        <Text
+          aria-hidden
+          variant="caption"
+          tone="white"
+          maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
+        >
           Max
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { useAppServices } from '@/db/app-services';
 import { discardPendingShot, savePendingShot } from '@/features/capture/pending-shot.service';
 import type { PendingShot } from '@/features/capture/shot-file.service';
 import { addUnsavedShot } from '@/features/capture/unsaved-shots';
+import { findProject } from '@/features/projects/project.repository';
 import type { SlotTarget } from '@/features/states/state-photo.service';
 import { StorageFullError } from '@/lib/storage-full-error';
 
@@ -17,21 +18,24 @@ export function useShotSaver(): ShotSaver {
   const services = useAppServices();
   const reportError = useErrorReporter();
 
-  async function handleFailure(shot: PendingShot, error: unknown): Promise<null> {
-    if (error instanceof StorageFullError) {
-      await Promise.allSettled([discardPendingShot(services, shot)]);
-      reportError(error);
-      return null;
-    }
+  function keepShot(shot: PendingShot): void {
     addUnsavedShot(shot);
     services.haptics.playHaptic('error');
     void showMessageDialog({
       title: 'This photo is not saved yet',
-      message: 'Something went wrong, but the photo is kept. Save it from the project screen.'
+      message:
+        'It is kept on the project screen. Save it there, or take it again, before you carry on.'
     });
-    return null;
   }
 
   return (shot, target) =>
-    savePendingShot(services, shot, target).catch(error => handleFailure(shot, error));
+    savePendingShot(services, shot, target).catch(async (error: unknown) => {
+      if (error instanceof StorageFullError) {
+        await Promise.allSettled([discardPendingShot(services, shot)]);
+        reportError(error);
+      } else if (findProject(services.store.database, shot.projectId)) {
+        keepShot(shot);
+      }
+      return null;
+    });
 }
