@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** The largest system text size at which every layout is checked. */
-export const MAX_FONT_SCALE = 2;
+export const DEFAULT_MAX_FONT_SCALE = 2;
 
 const LARGE_TEXT_THRESHOLD = 1.4;
 

@@ -46,6 +46,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   trailingIcon?: LucideIcon;
   /** Replaces `icon` with a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -55,6 +56,7 @@ export function Button({
   icon,
   trailingIcon,
   isBusy = false,
+  maxFontSizeMultiplier,
   disabled,
   className,
   ...props
@@ -80,6 +82,7 @@ export function Button({
       <Text
         variant={isProminent ? 'large' : 'bodyStrong'}
         tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center"
       >
         {label}

@@ -8,7 +8,7 @@ import {
 
 import { SheetIdContext } from '@/components/ui/sheet-footer';
 import { useScopedColorScheme, useThemeColors } from '@/theme/color-scheme';
-import { MAX_FONT_SCALE } from '@/theme/font-scale';
+import { DEFAULT_MAX_FONT_SCALE } from '@/theme/font-scale';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
 interface TextInputHandle {
@@ -37,7 +37,7 @@ export function TextInput({ ref, style, ...props }: TextInputProps): ReactElemen
       ref={(input: TextInputHandle | null | undefined) => {
         inputRef.current = input;
       }}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors['muted-foreground']}
       cursorColor={colors.accent}

@@ -2,7 +2,7 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/theme/font-scale';
+import { DEFAULT_MAX_FONT_SCALE } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 const getTextClassName = cva('', {
@@ -55,12 +55,12 @@ export function Text({
   variant,
   tone,
   isTabular,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = DEFAULT_MAX_FONT_SCALE,
   className,
   style,
   ...props
 }: TextProps): ReactElement {
-  const variantMaxFontScale = MAX_FONT_SCALES[variant ?? 'body'] ?? MAX_FONT_SCALE;
+  const variantMaxFontScale = MAX_FONT_SCALES[variant ?? 'body'] ?? DEFAULT_MAX_FONT_SCALE;
 
   return (
     <NativeText
