@@ -24,7 +24,7 @@ export function Filmstrip({ session, viewport, widthPx }: FilmstripProps): React
   const { source, timeline, loadThumbnail } = session;
 
   return (
-    <View className="absolute right-0 bottom-1.5 left-0 h-11 overflow-hidden rounded-sm">
+    <View className="absolute right-0 bottom-1.5 left-0 h-11 overflow-hidden rounded-sm opacity-80">
       {listViewportTiles(timeline.durationMs, viewport, TILE_COUNT).map(({ startMs, spanMs }) => (
         <View
           key={startMs}

@@ -63,7 +63,12 @@ function Tick({ tick, hasBadge }: { tick: PositionedTick; hasBadge: boolean }): 
           </Text>
         </View>
       )}
-      <View className={mergeClassNames('h-11.5 w-0.5', classNames.line)} />
+      <View
+        className={mergeClassNames(
+          'border-background h-11.5 w-1 border-r border-l',
+          classNames.line
+        )}
+      />
     </View>
   );
 }
