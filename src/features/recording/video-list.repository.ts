@@ -31,6 +31,14 @@ export function isReviewable({ problem }: { problem: VideoProblem | null }): boo
   return problem === null || problem === 'partlyUnplayable';
 }
 
+/** Review again opens a draft, which holds no unfinished work until it has a marker. */
+export function hasUnfinishedReview(
+  video: VideoListItem
+): video is VideoListItem & { openDraftId: string } {
+  const hasWork = video.markerCount > 0 || video.stateCount === 0;
+  return video.openDraftId !== null && hasWork && isReviewable(video);
+}
+
 /** Returns the project's videos, newest first, in two statements. */
 export function getVideoListItems(database: Database, projectId: string): VideoListItem[] {
   const playableSegments = database
@@ -58,10 +66,7 @@ export function findVideoProblem(
   return video === undefined ? null : classifyProblem(video);
 }
 
-/** Returns the open draft of the project's newest video that can be reviewed. */
+/** Returns the draft of the project's newest video with an unfinished review. */
 export function findLatestDraftId(database: Database, projectId: string): string | null {
-  const video = getVideoListItems(database, projectId).find(
-    item => item.openDraftId !== null && isReviewable(item)
-  );
-  return video?.openDraftId ?? null;
+  return getVideoListItems(database, projectId).find(hasUnfinishedReview)?.openDraftId ?? null;
 }

@@ -182,4 +182,15 @@ describe('Source videos', () => {
     const params = { draftId: readVideo().openDraftId };
     expect(app.getRoute()).toMatchObject({ name: 'VideoReview', params });
   });
+
+  it('shows no draft card for a second review that is left without a marker', async () => {
+    const { app } = await openExtractedVideo();
+    await pressButton('Review again');
+
+    await app.goBack();
+    await app.goBack();
+
+    expect(app.getRoute().name).toBe('Project');
+    expect(screen.queryByRole('button', { name: DRAFT_CARD })).toBeNull();
+  });
 });

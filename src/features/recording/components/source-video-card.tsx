@@ -11,7 +11,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { useAppServices } from '@/db/app-services';
 import { getPreference } from '@/features/preferences/preferences';
 import { VideoPoster } from '@/features/recording/components/video-poster';
-import type { VideoListItem } from '@/features/recording/video-list.repository';
+import {
+  hasUnfinishedReview,
+  type VideoListItem
+} from '@/features/recording/video-list.repository';
 import { formatVideoTitle } from '@/features/recording/video-title';
 import { openDraft } from '@/features/video/draft.repository';
 import { useVideoDeletion } from '@/features/video/hooks/use-video-deletion';
@@ -72,7 +75,7 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
           }
         />
         <Button
-          label={video.openDraftId === null ? 'Review again' : 'Resume review'}
+          label={hasUnfinishedReview(video) ? 'Resume review' : 'Review again'}
           variant="tonal"
           size="small"
           className="flex-1"

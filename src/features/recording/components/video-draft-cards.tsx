@@ -12,7 +12,7 @@ import { VideoPoster } from '@/features/recording/components/video-poster';
 import { VideoProblemCard } from '@/features/recording/components/video-problem-card';
 import {
   getVideoListItems,
-  isReviewable,
+  hasUnfinishedReview,
   type VideoListItem
 } from '@/features/recording/video-list.repository';
 import { formatDuration } from '@/features/video/time-format';
@@ -52,11 +52,11 @@ function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }
   );
 }
 
-/** The project's open drafts, and its recordings that are unsaved or unplayable. */
+/** The project's unfinished reviews, and its recordings that are unsaved or unplayable. */
 export function VideoDraftCards({ projectId }: { projectId: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const videos = useQuery(getVideoListItems, projectId).filter(
-    video => video.openDraftId !== null || video.problem !== null
+    video => hasUnfinishedReview(video) || video.problem !== null
   );
   const hiddenCount = videos.length - MAX_VISIBLE_VIDEO_COUNT;
 
@@ -68,9 +68,7 @@ export function VideoDraftCards({ projectId }: { projectId: string }): ReactElem
     <View className="gap-3">
       {videos.slice(0, MAX_VISIBLE_VIDEO_COUNT).map(video => (
         <Fragment key={video.id}>
-          {video.openDraftId !== null && isReviewable(video) && (
-            <DraftCard video={video} draftId={video.openDraftId} />
-          )}
+          {hasUnfinishedReview(video) && <DraftCard video={video} draftId={video.openDraftId} />}
           <VideoProblemCard video={video} />
         </Fragment>
       ))}
