@@ -9,9 +9,11 @@ import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { TileButton } from '@/components/ui/tile-button';
 import { MARKUP_KINDS, type MarkupKind } from '@/db/schema/enums';
+import type { Photo } from '@/db/schema/project-tables';
 import type { Markup, PartRow } from '@/db/schema/state-tables';
 import { MARKUP_KIND_ICONS } from '@/features/markup/components/markup-kind-icons';
 import { NudgeControls } from '@/features/markup/components/nudge-controls';
+import { PhotoView } from '@/features/markup/components/photo-view';
 import { PinBadge } from '@/features/markup/components/pin-badge';
 import { formatMarkName, formatMarkPosition } from '@/features/markup/editing/mark-labels';
 import { getDefaultCoordinates } from '@/features/markup/geometry/mark-transform';
@@ -21,13 +23,14 @@ import type { ViewportController } from '@/features/markup/hooks/use-viewport-co
 import { MARKUP_COLOR_STYLES } from '@/features/markup/markup-colors';
 
 interface MarkListProps {
+  photo: Photo;
   editor: MarkupEditor;
   controller: ViewportController;
   parts: PartRow[];
 }
 
 /** The content of the Marks sheet: every edit that the canvas offers, without a gesture. */
-export function MarkList({ editor, controller, parts }: MarkListProps): ReactElement {
+export function MarkList({ photo, editor, controller, parts }: MarkListProps): ReactElement {
   const { marks, selectedMarkId } = editor.scene;
   const { layout, getFrame } = controller;
 
@@ -52,7 +55,15 @@ export function MarkList({ editor, controller, parts }: MarkListProps): ReactEle
                 part={parts.find(({ id }) => id === mark.partId)}
               />
               {mark.id === selectedMarkId && (
-                <NudgeControls mark={mark} getFrame={getFrame} onChange={editor.saveCoordinates} />
+                <View className="bg-accent-surface gap-1 px-2 pb-1">
+                  {/* The sheet covers the editor's own photo. */}
+                  <PhotoView photo={photo} label="Preview" className="h-44" />
+                  <NudgeControls
+                    mark={mark}
+                    getFrame={getFrame}
+                    onChange={editor.saveCoordinates}
+                  />
+                </View>
               )}
             </Fragment>
           ))}

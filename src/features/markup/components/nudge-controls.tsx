@@ -56,7 +56,7 @@ export function NudgeControls({ mark, getFrame, onChange }: NudgeControlsProps):
   }
 
   return (
-    <View className="bg-accent-surface flex-row justify-between px-2 pb-2">
+    <View className="flex-row justify-between">
       {NUDGE_ACTIONS.map(({ direction, ...button }) => (
         <IconButton key={button.label} {...button} onPress={() => nudgeMark(direction)} />
       ))}

@@ -61,7 +61,7 @@ export function SelectionStatus({ editor, parts }: SelectionStatusProps): ReactE
         >
           {part?.name ?? 'Link to a part'}
         </Text>
-        <Icon icon={ChevronDown} tone="muted" />
+        {part && <Icon icon={ChevronDown} tone="muted" />}
       </Touchable>
       {isSheetOpen && (
         <PartLinkSheet

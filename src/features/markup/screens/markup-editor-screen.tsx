@@ -104,7 +104,7 @@ function EditorContent({ photo, stateId, onDone }: EditorContentProps): ReactEle
         </SnackbarAnchor>
       )}
       <Sheet isOpen={isMarkListOpen} title="Marks" onClose={() => setIsMarkListOpen(false)}>
-        <MarkList editor={editor} controller={controller} parts={parts} />
+        <MarkList photo={photo} editor={editor} controller={controller} parts={parts} />
       </Sheet>
     </Screen>
   );

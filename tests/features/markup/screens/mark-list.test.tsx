@@ -39,6 +39,14 @@ it('nudges the selected mark', async () => {
   expect(readMarks()).toMatchObject([{ y1: 0.52, y2: 0.52 }]);
 });
 
+it('shows the photo beside the nudge buttons', async () => {
+  await openMarkList([buildMark()]);
+
+  await pressButton(/^Arrow, Red/);
+
+  expect(screen.getByRole('img', { name: 'Preview' })).toBeOnTheScreen();
+});
+
 it('announces the position after a nudge', async () => {
   await openMarkList([buildMark()]);
   await pressButton(/^Arrow, Red/);
