@@ -111,4 +111,8 @@ test('following the frames of a video', async ({ browser, page }) => {
     await clickButton(page, name);
   }
   await captureScreen(page, 'guide/step-from-video');
+
+  await clickButton(page, 'Guide options');
+  await clickMenuItem(page, 'Edit state');
+  await captureScreen(page, 'states/editor-from-video');
 });

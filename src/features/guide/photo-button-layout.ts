@@ -17,9 +17,7 @@ import {
 } from '@/features/markup/geometry/viewport';
 import type { Size } from '@/lib/image-size';
 
-const EDGE_MARGIN_PX = 12;
-/** The narrowest letterbox bar that contains a 48 px button and its margin. */
-const MIN_LETTERBOX_PX = 60;
+const EDGE_MARGIN_PX = 8;
 /** A pin is often beside the screw that it identifies. */
 const PIN_CLEARANCE_PX = 12;
 
@@ -61,21 +59,13 @@ function getOverlapArea(first: Rect, second: Rect): number {
   return Math.max(0, width) * Math.max(0, height);
 }
 
-/** The inset from the container on one axis. It includes a bar under `MIN_LETTERBOX_PX`. */
-function getEdgeInset(containerLength: number, photoLength: number): number {
-  const letterboxLength = (containerLength - photoLength) / 2;
-  return EDGE_MARGIN_PX + (letterboxLength < MIN_LETTERBOX_PX ? letterboxLength : 0);
-}
-
 /** Uses each button's `preferredAnchor`, unless another covers less of the marks and buttons. */
 export function layOutPhotoButtons(
   buttons: AnchoredButton[],
   marks: Markup[],
   layout: PhotoLayout
 ): Rect[] {
-  const { container, fitted } = layout;
-  const insetX = getEdgeInset(container.width, fitted.width);
-  const insetY = getEdgeInset(container.height, fitted.height);
+  const { container } = layout;
   const markBounds = listMarkBounds(marks, getPhotoFrame(layout, INITIAL_VIEWPORT));
   const buttonBounds: Rect[] = [];
 
@@ -83,8 +73,8 @@ export function layOutPhotoButtons(
     const obstacles = [...markBounds, ...buttonBounds];
     const [preferred, ...alternatives] = [preferredAnchor, ...Object.values(ANCHORS)].map(
       anchor => ({
-        x: insetX + anchor.x * (container.width - width - 2 * insetX),
-        y: insetY + anchor.y * (container.height - height - 2 * insetY),
+        x: EDGE_MARGIN_PX + anchor.x * (container.width - width - 2 * EDGE_MARGIN_PX),
+        y: EDGE_MARGIN_PX + anchor.y * (container.height - height - 2 * EDGE_MARGIN_PX),
         width,
         height
       })

@@ -1,32 +1,37 @@
 import { FlashList } from '@shopify/flash-list';
+import { compact } from 'es-toolkit/array';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 
 import { END_REACHED_THRESHOLD, useRowLimit } from '@/components/hooks/use-row-limit';
 import { CardSegment } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { ListRow } from '@/components/ui/list-row';
 import { LIST_CONTENT_STYLE } from '@/components/ui/screen';
-import type { GuideOrder } from '@/db/schema/enums';
 import { useQuery } from '@/db/use-query';
+import { getStepIndex, type StepSequence } from '@/features/guide/guide-order';
 import { getUncheckedParts, type GuidePart } from '@/features/guide/guide-step.repository';
+import { formatPartLabel } from '@/features/parts/part-label';
+import { useIsLargeText } from '@/theme/font-scale';
 
 interface GuidePartListProps {
-  projectId: string;
-  order: GuideOrder;
-  /** The number of unchecked parts, or 0 to list none of them. */
-  partCount: number;
+  guide: StepSequence & { projectId: string };
+  uncheckedCount: number;
   /** Scrolls with the parts. */
   header: ReactElement;
-  renderRow: (part: GuidePart) => ReactElement;
+  /** Makes each row a link to its step. */
+  onViewState?: (stateId: string) => void;
 }
 
+/** The run's unchecked parts in step order. */
 export function GuidePartList({
-  projectId,
-  order,
-  partCount,
+  guide,
+  uncheckedCount,
   header,
-  renderRow
+  onViewState
 }: GuidePartListProps): ReactElement {
   const { rowLimit, loadMoreRows } = useRowLimit();
-  const parts = useQuery(getUncheckedParts, projectId, order, Math.min(rowLimit, partCount));
+  const parts = useQuery(getUncheckedParts, guide.projectId, guide.order, rowLimit);
 
   return (
     <FlashList
@@ -36,10 +41,31 @@ export function GuidePartList({
       onEndReached={() => loadMoreRows(parts.length)}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       renderItem={({ item, index }) => (
-        <CardSegment index={index} count={partCount}>
-          {renderRow(item)}
+        <CardSegment index={index} count={uncheckedCount}>
+          <GuidePartRow guide={guide} part={item} onViewState={onViewState} />
         </CardSegment>
       )}
+    />
+  );
+}
+
+interface GuidePartRowProps extends Pick<GuidePartListProps, 'guide' | 'onViewState'> {
+  part: GuidePart;
+}
+
+function GuidePartRow({ guide, part, onViewState }: GuidePartRowProps): ReactElement {
+  const { containerLabel } = part;
+  const isLargeText = useIsLargeText();
+  const stepLabel = `Step ${getStepIndex(guide, part.position) + 1}`;
+  const hasChip = containerLabel !== null && !isLargeText && onViewState === undefined;
+
+  return (
+    <ListRow
+      title={formatPartLabel(part)}
+      subtitle={hasChip ? stepLabel : compact([stepLabel, containerLabel]).join(' · ')}
+      trailing={hasChip && <Chip icon={Tag} label={containerLabel} className="max-w-[45%]" />}
+      hasChevron={onViewState !== undefined}
+      onPress={onViewState && (() => onViewState(part.stateId))}
     />
   );
 }

@@ -1,13 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -18,20 +15,17 @@ import { GUIDE_ORDERS } from '@/db/schema/enums';
 import type { Photo } from '@/db/schema/project-tables';
 import { useQuery } from '@/db/use-query';
 import { GuidePartList } from '@/features/guide/components/guide-part-list';
-import {
-  getDefaultOrder,
-  getGuideWording,
-  getStepIndex,
-  ORDER_LABELS
-} from '@/features/guide/guide-order';
+import { getDefaultOrder, getGuideWording, ORDER_LABELS } from '@/features/guide/guide-order';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { startGuideRun } from '@/features/guide/guide-run.repository';
 import { countGuideParts } from '@/features/guide/guide-step.repository';
 import { useStepPhoto } from '@/features/guide/hooks/use-step-photo';
-import { formatPartLabel } from '@/features/parts/part-label';
 import { PhotoThumbnail } from '@/features/photos/components/photo-thumbnail';
 import { findProject } from '@/features/projects/project.repository';
 import { formatCount } from '@/lib/text';
+
+// A photo's caption has half of the row.
+const MAX_FONT_SCALE = 1.4;
 
 interface GuideStartViewProps {
   progress: GuideProgress;
@@ -82,7 +76,7 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
         <SectionHeader title={`Parts you will need (${totalQuantity})`} />
       ) : (
         <Text tone="muted" className="mt-6 text-center">
-          This project lists no parts. Match each photo in turn.
+          No parts are listed. Match each photo in turn.
         </Text>
       )}
     </View>
@@ -93,23 +87,7 @@ export function GuideStartView({ progress, isFooterLocked }: GuideStartViewProps
       footer={<Button label="Start" size="large" isLocked={isFooterLocked} onPress={startRun} />}
     >
       <ScreenHeader title="Follow guide" />
-      <GuidePartList
-        projectId={projectId}
-        order={order}
-        partCount={partCount}
-        header={header}
-        renderRow={part => (
-          <ListRow
-            title={formatPartLabel(part)}
-            subtitle={`Step ${getStepIndex(guide, part.position) + 1}`}
-            trailing={
-              part.containerLabel !== null && (
-                <Chip icon={Tag} label={part.containerLabel} className="max-w-[45%]" />
-              )
-            }
-          />
-        )}
-      />
+      <GuidePartList guide={guide} uncheckedCount={partCount} header={header} />
     </Screen>
   );
 }
@@ -123,7 +101,12 @@ function EndpointPhoto({ photo, caption }: { photo?: Photo; caption: string }): 
           className="border-border aspect-4/3 w-full rounded-md border"
         />
       )}
-      <Text variant="small" tone="muted" className="text-center">
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center"
+      >
         {caption}
       </Text>
     </View>

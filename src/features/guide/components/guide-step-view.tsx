@@ -46,7 +46,7 @@ export function GuideStepView({
   const { undoAction, changeOrderAction, resetAction } = useGuideActions(progress, returnToRun);
   const stepIndex = getStepIndex(progress, state.position);
   const title = `Step ${stepIndex + 1} of ${stepCount}`;
-  const stepProps = { progress, state, stepIndex, selection };
+  const stepProps = { progress, stepIndex, selection };
   useKeepAwake();
   useAnnouncement(title);
 
@@ -98,7 +98,7 @@ export function GuideStepView({
       </ScreenHeader>
       <StepStrip progress={progress} viewedIndex={stepIndex} onSelectStep={selectStep} />
       <StepPhotoArea {...stepProps} onPinPress={highlightPartRow} onSelectStep={selectStep} />
-      <StepDetails key={state.id} ref={detailsRef} {...stepProps} />
+      <StepDetails key={state.id} ref={detailsRef} state={state} {...stepProps} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { getGuideWording } from '@/features/guide/guide-order';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
 import { getStepParts } from '@/features/guide/guide-step.repository';
 import type { StepSelection } from '@/features/guide/hooks/use-step-selection';
+import { WatchVideoButton } from '@/features/states/components/watch-video-button';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { formatCount } from '@/lib/text';
 
@@ -63,6 +64,7 @@ export function StepDetails({
       persistentScrollbar
       className="grow-0"
       contentContainerClassName="max-w-content w-full self-center px-4 pt-3"
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       onLayout={event => (viewportHeightRef.current = event.nativeEvent.layout.height)}
     >
       <SegmentedControl
@@ -76,23 +78,23 @@ export function StepDetails({
         value={selection.slot}
         onChange={selection.selectSlot}
       />
-      <View className="gap-0.5 py-2.5">
-        <View className="min-h-8 flex-row flex-wrap items-center gap-x-2">
-          <Text role="heading" variant="heading">
-            {parts.length > 0 ? partsHeading : headingWithoutParts}
-          </Text>
-          {/* The last rows can be entirely below the viewport. */}
-          {parts.length > 1 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
+      <View className="py-2">
+        <View className="min-h-8 flex-row flex-wrap content-center items-center gap-x-2">
+          <View className="shrink grow flex-row items-baseline gap-2">
+            <Text role="heading" variant="heading" className="shrink">
+              {parts.length > 0 ? partsHeading : headingWithoutParts}
+            </Text>
+            {/* The last rows can be entirely below the viewport. */}
+            {parts.length > 1 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
+          </View>
+          <WatchVideoButton state={state} />
           {state.containerLabel !== null && (
-            <Chip
-              icon={Tag}
-              label={state.containerLabel}
-              variant="accent"
-              size="medium"
-              className="ml-auto"
-            />
+            <Chip icon={Tag} label={state.containerLabel} variant="accent" size="medium" />
           )}
         </View>
+        {state.changeNote === null && parts.length === 0 && (
+          <Text tone="muted">This step has no note or parts.</Text>
+        )}
         {state.changeNote !== null && (
           <Text tone="muted">
             Your note: <Text>{state.changeNote}</Text>

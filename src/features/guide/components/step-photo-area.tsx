@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { CapturedState } from '@/db/schema/state-tables';
 import { StepPager } from '@/features/guide/components/step-pager';
 import { StepPhotoButtons } from '@/features/guide/components/step-photo-buttons';
 import type { GuideProgress } from '@/features/guide/guide-progress.repository';
@@ -15,7 +14,6 @@ import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 interface StepPhotoAreaProps {
   progress: GuideProgress;
-  state: CapturedState;
   stepIndex: number;
   selection: StepSelection;
   onPinPress: (partId: string) => void;
@@ -24,7 +22,6 @@ interface StepPhotoAreaProps {
 
 /** Grows into the space that the step's details leave, until the photo fills the width. */
 export function StepPhotoArea({
-  state,
   selection,
   ...pagerProps
 }: StepPhotoAreaProps): ReactElement | null {
@@ -60,7 +57,6 @@ export function StepPhotoArea({
       />
       {!unreadablePaths.includes(photo.path) && (
         <StepPhotoButtons
-          state={state}
           stepIndex={stepIndex}
           photo={photo}
           previousPhoto={slot === 'primary' ? previousPhoto : undefined}

@@ -1,14 +1,11 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChipButton } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Photo } from '@/db/schema/project-tables';
-import type { CapturedState } from '@/db/schema/state-tables';
 import { useQuery } from '@/db/use-query';
 import { ANCHORS, layOutPhotoButtons } from '@/features/guide/photo-button-layout';
 import { usePhotoLayout } from '@/features/markup/hooks/use-photo-layout';
@@ -21,10 +18,8 @@ const MAX_FONT_SCALE = 1.2;
 
 const FULL_SCREEN_BUTTON = { width: 48, height: 48, preferredAnchor: ANCHORS.topRight };
 const BEFORE_BUTTON = { width: 60, height: 64, preferredAnchor: ANCHORS.bottomLeft };
-const VIDEO_BUTTON = { width: 124, height: 48, preferredAnchor: ANCHORS.bottomRight };
 
 interface StepPhotoButtonsProps {
-  state: CapturedState;
   stepIndex: number;
   photo: Photo;
   previousPhoto: Photo | undefined;
@@ -33,19 +28,17 @@ interface StepPhotoButtonsProps {
 
 /** The buttons over a step's photo, positioned so that they do not cover its marks. */
 export function StepPhotoButtons({
-  state,
   stepIndex,
   photo,
   previousPhoto,
   onOpenViewer
 }: StepPhotoButtonsProps): ReactElement {
   const navigation = useAppNavigation();
-  const { sourceVideoId: videoSourceId, sourceTimeMs: timeMs } = state;
   const marks = useQuery(getMarks, photo.id);
   const { layout, measureContainer } = usePhotoLayout(photo);
   const isMeasured = layout.fitted.width > 0;
-  const [fullScreenBounds, beforeBounds, videoBounds] = layOutPhotoButtons(
-    [FULL_SCREEN_BUTTON, BEFORE_BUTTON, VIDEO_BUTTON],
+  const [fullScreenBounds, beforeBounds] = layOutPhotoButtons(
+    [FULL_SCREEN_BUTTON, BEFORE_BUTTON],
     isMeasured ? marks : [],
     layout
   );
@@ -57,14 +50,16 @@ export function StepPhotoButtons({
       style={{ opacity: isMeasured ? 1 : 0 }}
       onLayout={measureContainer}
     >
-      <IconButton
-        icon={Maximize2}
-        label="View full screen"
-        variant="overlay"
-        className="absolute"
+      <Touchable
+        aria-label="View full screen"
+        className="absolute h-12 w-12 p-1"
         style={{ left: fullScreenBounds.x, top: fullScreenBounds.y }}
         onPress={onOpenViewer}
-      />
+      >
+        <View className="bg-overlay flex-1 items-center justify-center rounded-full">
+          <Icon icon={Maximize2} tone="white" size={18} />
+        </View>
+      </Touchable>
       {previousPhoto && (
         <Touchable
           aria-label={`Before: photo of step ${stepIndex}`}
@@ -90,20 +85,6 @@ export function StepPhotoButtons({
             Before
           </Text>
         </Touchable>
-      )}
-      {videoSourceId !== null && timeMs !== null && (
-        <ChipButton
-          icon={Play}
-          label="Watch video"
-          variant="overlay"
-          className="absolute"
-          // Large text widens the chip towards the centre.
-          style={{
-            right: layout.container.width - videoBounds.x - videoBounds.width,
-            top: videoBounds.y
-          }}
-          onPress={() => navigation.navigate('VideoPlayback', { videoSourceId, timeMs })}
-        />
       )}
     </View>
   );

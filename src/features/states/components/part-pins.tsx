@@ -1,7 +1,9 @@
 import { uniqBy } from 'es-toolkit/array';
+import Bolt from 'lucide-react-native/icons/bolt';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { PhotoSlot } from '@/db/schema/enums';
 import { PinBadges } from '@/features/markup/components/pin-badge';
@@ -37,7 +39,11 @@ export function PartPins({
   const className = mergeClassNames('-my-1 items-center', isColumnWide ? 'w-14' : 'w-6.5');
   const pins = statePins.filter(pin => pin.partId === partId);
   if (pins.length === 0) {
-    return <View className={className} />;
+    return (
+      <View className={className}>
+        <Icon icon={Bolt} tone="muted" />
+      </View>
+    );
   }
   const { slot } = pins.find(pin => pin.slot === visibleSlot) ?? pins[0];
   const slotPins = pins.filter(pin => pin.slot === slot);

@@ -1,4 +1,3 @@
-import Film from 'lucide-react-native/icons/film';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -15,6 +14,7 @@ import { useQuery } from '@/db/use-query';
 import { getPhotoViewHeight, PhotoView } from '@/features/markup/components/photo-view';
 import { PhotoMenu } from '@/features/states/components/photo-menu';
 import { SlotStrip } from '@/features/states/components/slot-strip';
+import { WatchVideoButton } from '@/features/states/components/watch-video-button';
 import { useSlotActions } from '@/features/states/hooks/use-slot-actions';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import { getStatePhotos, type StateWithoutText } from '@/features/states/state.repository';
@@ -41,7 +41,7 @@ export function StatePhotoSection({
   const actions = useSlotActions(state, setRequestedSlot);
   const slot = photos[requestedSlot] ? requestedSlot : 'primary';
   const photo = photos[slot];
-  const { id: stateId, sourceVideoId: videoSourceId, sourceTimeMs: timeMs } = state;
+  const stateId = state.id;
   if (photo === undefined || photos.primary === undefined) {
     return null;
   }
@@ -117,15 +117,7 @@ export function StatePhotoSection({
         onSelect={setRequestedSlot}
         onAdd={actions.fillSlot}
       />
-      {videoSourceId !== null && timeMs !== null && (
-        <Button
-          label="Watch video"
-          icon={Film}
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.navigate('VideoPlayback', { videoSourceId, timeMs })}
-        />
-      )}
+      <WatchVideoButton state={state} className="-my-2 self-start" />
     </View>
   );
 }
