@@ -1,4 +1,4 @@
-import { imageSize } from 'image-size';
+import { imageMeta } from 'image-meta';
 
 import type { ManifestPhoto } from '@/features/project-files/manifest/manifest.schema';
 import { ProjectFileError } from '@/features/project-files/project-file-error';
@@ -7,21 +7,11 @@ import { hasJpegEndMarker } from '@/lib/jpeg';
 import type { CryptoService } from '@/platform/services/crypto';
 
 const TRANSPOSING_ORIENTATIONS = [5, 6, 7, 8];
-const START_MARKER_LENGTH = 2;
-const EMPTY_COMMENT_SEGMENT = [0xff, 0xfe, 0x00, 0x02];
-
-/** image-size 2.1 never reads the first segment as the frame header, although it can be. */
-function insertLeadingComment(content: Uint8Array): Uint8Array {
-  const result = new Uint8Array(content.length + EMPTY_COMMENT_SEGMENT.length);
-  result.set(content, EMPTY_COMMENT_SEGMENT.length);
-  result.set([...content.subarray(0, START_MARKER_LENGTH), ...EMPTY_COMMENT_SEGMENT]);
-  return result;
-}
 
 /** Returns the size after EXIF orientation, or null when `content` is not a JPEG. */
 function readJpegSize(content: Uint8Array): Size | null {
   try {
-    const { type, width, height, orientation = 1 } = imageSize(insertLeadingComment(content));
+    const { type, width, height, orientation = 1 } = imageMeta(content);
     if (type !== 'jpg') {
       return null;
     }

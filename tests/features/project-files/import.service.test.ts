@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import { runStartupCleanup } from '@/db/startup-cleanup';
 import { importProject } from '@/features/project-files/import.service';
 import { AbortError } from '@/lib/long-task';
 import { StorageFullError } from '@/lib/storage-full-error';
-import { runStartupCleanup } from '@/db/startup-cleanup';
 import {
   createTestAppServices,
   type TestAppServices

@@ -1,30 +1,20 @@
 import { createHash } from 'node:crypto';
 
-import {
-  createTestAppServices,
-  type TestAppServices
-} from '@tests/support/create-test-app-services';
 import { createTestJpeg, createTestPng } from '@tests/support/test-images';
 
-import { readProjectContent } from './project-content';
 import {
   createProjectFile,
   editManifest,
   expectImportRejection,
   getPrimaryPhotoPath,
-  importFromBytes,
+  importProjectContent,
   type ManifestJson
 } from './project-file-fixtures';
 
 let fileBytes: Uint8Array;
-let services: TestAppServices;
 
 beforeAll(async () => {
   fileBytes = await createProjectFile();
-});
-
-beforeEach(() => {
-  services = createTestAppServices();
 });
 
 /** Replaces the first state's 48×64 primary photo and gives it a matching checksum. */
@@ -40,9 +30,9 @@ function replacePhoto(content: Uint8Array, fields = {}) {
 }
 
 async function expectUnchangedImport(content: Uint8Array) {
-  const projectId = await importFromBytes(services, replacePhoto(content));
+  const { states } = await importProjectContent(replacePhoto(content));
 
-  expect(readProjectContent(services, projectId).states[0].primary).toMatchObject({
+  expect(states[0].primary).toMatchObject({
     width: 48,
     height: 64,
     base64: Buffer.from(content).toString('base64')
