@@ -67,6 +67,17 @@ it('sets the cover to the chosen photo', async () => {
   expect(findCoverPhoto(app.services.store.database, projectId)?.id).toBe(states[1].primaryPhotoId);
 });
 
+it('restores the default cover after one was chosen', async () => {
+  const { app, projectId, states } = await openProject();
+  await selectMenuItem('Project options', 'Choose cover');
+  await pressControl('radio', 'State 2');
+
+  await selectMenuItem('Project options', 'Choose cover');
+  await pressButton('Use default cover');
+
+  expect(findCoverPhoto(app.services.store.database, projectId)?.id).toBe(states[0].primaryPhotoId);
+});
+
 it('deletes a state with its files after confirmation', async () => {
   const { app } = await openProject();
 
