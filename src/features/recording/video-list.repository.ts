@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import { videoSegments, videoSources, type VideoSegment } from '@/db/schema/video-tables';
 import {
@@ -15,6 +16,8 @@ export interface VideoListItem extends VideoSourceSummary {
   /** The first playable segment. */
   posterSegment: VideoSegment | undefined;
   problem: VideoProblem | null;
+  /** The part of `sizeBytes` in the segments that are not playable. */
+  problemSizeBytes: number;
 }
 
 function classifyProblem(video: VideoSourceSummary): VideoProblem | null {
@@ -50,11 +53,15 @@ export function getVideoListItems(database: Database, projectId: string): VideoL
     .all();
   const segmentsBySourceId = groupBy(playableSegments, segment => segment.videoSourceId);
 
-  return getVideoSourceSummaries(database, projectId).map(video => ({
-    ...video,
-    posterSegment: segmentsBySourceId[video.id]?.[0],
-    problem: classifyProblem(video)
-  }));
+  return getVideoSourceSummaries(database, projectId).map(video => {
+    const segments = segmentsBySourceId[video.id] ?? [];
+    return {
+      ...video,
+      posterSegment: segments.at(0),
+      problem: classifyProblem(video),
+      problemSizeBytes: video.sizeBytes - sumBy(segments, segment => segment.bytes)
+    };
+  });
 }
 
 export function findVideoProblem(

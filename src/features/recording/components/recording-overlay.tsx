@@ -28,7 +28,7 @@ const STATUS_LABELS: Record<RecorderStatus, string | null> = {
 
 const INTERRUPTION_MESSAGES: Record<SegmentResult, string> = {
   complete: 'The recording was interrupted. Your video and markers are safe.',
-  failed: 'The camera stopped by itself. Resume to go on, or stop to see what was saved.',
+  failed: 'The camera stopped by itself. Resume, or stop to see what was saved.',
   notStarted: 'The camera did not start again. What you recorded before is safe.'
 };
 

@@ -21,6 +21,7 @@ import { useVideoDeletion } from '@/features/video/hooks/use-video-deletion';
 import { formatDuration } from '@/features/video/time-format';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsLargeText } from '@/theme/font-scale';
 
 function formatDetails({ durationMs, sizeBytes, hasAudio, stateCount }: VideoListItem): string {
   const file = [formatDuration(durationMs), prettyBytes(sizeBytes), hasAudio ? 'Audio' : 'Silent'];
@@ -33,6 +34,7 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
   const navigation = useAppNavigation();
   const runTransaction = useTransaction();
   const deletion = useVideoDeletion();
+  const buttonClassName = useIsLargeText() ? 'w-full' : 'flex-1';
   const title = formatVideoTitle(video);
 
   function createDraft(): string | undefined {
@@ -64,12 +66,12 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
           />
         }
       />
-      <View className="flex-row gap-2 px-3.5 pt-0.5 pb-3.5">
+      <View className="flex-row flex-wrap gap-2 px-3.5 pt-0.5 pb-3.5">
         <Button
           label="Watch"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className={buttonClassName}
           onPress={() =>
             navigation.navigate('VideoPlayback', { videoSourceId: video.id, timeMs: 0 })
           }
@@ -78,7 +80,7 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
           label={hasUnfinishedReview(video) ? 'Resume review' : 'Review again'}
           variant="tonal"
           size="small"
-          className="flex-1"
+          className={buttonClassName}
           onPress={openReview}
         />
       </View>

@@ -19,14 +19,14 @@ import { formatDuration } from '@/features/video/time-format';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsLargeText } from '@/theme/font-scale';
 
 /** The cards are not virtualised, and they push the states down the screen. */
 const MAX_VISIBLE_VIDEO_COUNT = 3;
-// Leaves the title room for its longest word at large text sizes.
-const MAX_ACTION_FONT_SCALE = 1.2;
 
 function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const details = [
     formatDuration(video.durationMs),
     formatCount(video.markerCount, 'marker'),
@@ -42,10 +42,13 @@ function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }
         className="py-0.5"
         leading={<VideoPoster video={video} className="h-12 w-12" />}
         trailing={
-          <Text variant="bodyStrong" tone="accent" maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}>
-            Resume
-          </Text>
+          !isLargeText && (
+            <Text variant="bodyStrong" tone="accent">
+              Resume
+            </Text>
+          )
         }
+        hasChevron={isLargeText}
         onPress={() => navigation.navigate('VideoReview', { draftId })}
       />
     </Card>

@@ -14,28 +14,33 @@ import { useProblemActions } from '@/features/recording/hooks/use-problem-action
 import { PROBLEM_MESSAGES } from '@/features/recording/problem-messages';
 import type { VideoListItem } from '@/features/recording/video-list.repository';
 import { formatVideoTitle } from '@/features/recording/video-title';
+import { useIsLargeText } from '@/theme/font-scale';
 
 /** Renders nothing for a video without a problem. */
 export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElement | null {
   const { retry, deleteRecording } = useProblemActions(video);
+  const isLargeText = useIsLargeText();
 
   if (video.problem === null) {
     return null;
   }
 
   const { title, message } = PROBLEM_MESSAGES[video.problem];
-  const hasFile = video.sizeBytes > 0;
+  const hasFile = video.problemSizeBytes > 0;
+  const sizeSuffix = hasFile ? ` · ${prettyBytes(video.problemSizeBytes)}` : '';
 
   return (
     <Card>
       <ListRow
         title={title}
-        subtitle={formatVideoTitle(video) + (hasFile ? ` · ${prettyBytes(video.sizeBytes)}` : '')}
+        subtitle={formatVideoTitle(video) + sizeSuffix}
         className="pt-1 pr-1"
         leading={
-          <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
-            <Icon icon={VideoOff} tone="warning" />
-          </View>
+          !isLargeText && (
+            <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
+              <Icon icon={VideoOff} tone="warning" />
+            </View>
+          )
         }
         actions={
           <IconButton

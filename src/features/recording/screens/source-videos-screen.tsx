@@ -65,29 +65,33 @@ export function SourceVideosScreen({
   const isEmpty = videos.length === 0;
   useRemoveScreenWhen(useQuery(findProject, projectId) === undefined);
 
+  const captureButtons = (
+    <>
+      <Button
+        label="Record session"
+        icon={Video}
+
+        onPress={() => navigation.navigate('RecordSession', { projectId })}
+      />
+      <Button
+        label="Import video"
+        variant="secondary"
+        icon={Film}
+
+        onPress={videoImport.pickVideo}
+      />
+    </>
+  );
+
   return (
-    <Screen scrollsUnderHomeBar={!isEmpty}>
+    <Screen scrollsUnderHomeBar={!isEmpty} footer={isEmpty && captureButtons}>
       <ScreenHeader title="Source videos" />
       {isEmpty ? (
         <EmptyView
           icon={Film}
           title="No videos"
           message="Sessions you record and videos you import are kept here, so you can watch them or pick more states later."
-        >
-          <Button
-            label="Record session"
-            icon={Video}
-            className="w-full"
-            onPress={() => navigation.navigate('RecordSession', { projectId })}
-          />
-          <Button
-            label="Import video"
-            variant="secondary"
-            icon={Film}
-            className="w-full"
-            onPress={videoImport.pickVideo}
-          />
-        </EmptyView>
+        />
       ) : (
         <SourceVideoList videos={videos} />
       )}
