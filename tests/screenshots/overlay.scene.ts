@@ -6,6 +6,7 @@ import {
 } from '@tests/e2e/support/preview-actions';
 import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
+import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 
 test('overlay camera', async ({ page }) => {
   test.slow();
@@ -20,6 +21,10 @@ test('overlay camera', async ({ page }) => {
   await clickButton(page, 'Shutter');
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'overlay/shot');
+
+  await disableSnackbarTimeout(page);
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'overlay/shot-kept');
 
   await test.step('recovery after a kill', async () => {
     await reloadApp(page);

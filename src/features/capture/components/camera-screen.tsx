@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
+import { SnackbarAnchor } from '@/components/ui/snackbar-anchor';
 import { CameraUnavailable } from '@/features/capture/components/camera-unavailable';
 import { Viewfinder, type ViewfinderOptions } from '@/features/capture/components/viewfinder';
 import { fitInside, type Size } from '@/lib/image-size';
@@ -46,7 +47,7 @@ export function CameraScreen({ controls, ...options }: CameraScreenProps): React
     <Screen isFullWidth>
       <View className="flex-1 items-center" onLayout={event => setArea(event.nativeEvent.layout)}>
         {layout && <Viewfinder {...options} {...layout} />}
-        <View
+        <SnackbarAnchor
           className="absolute inset-x-0 bottom-0"
           onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
         >
@@ -57,7 +58,7 @@ export function CameraScreen({ controls, ...options }: CameraScreenProps): React
             )}
           />
           <View className="max-w-content w-full self-center px-4">{controls}</View>
-        </View>
+        </SnackbarAnchor>
       </View>
     </Screen>
   );

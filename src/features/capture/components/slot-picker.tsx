@@ -51,6 +51,7 @@ export function SlotPicker({ session, isSaving }: SlotPickerProps): ReactElement
           label="Discard"
           variant="text"
           size="small"
+          maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}
           className="-mr-2"
           onPress={() => discardShot(shot)}
         />
