@@ -1,40 +1,41 @@
-import { range } from 'es-toolkit/math';
+import type { Page } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 
 import { test } from '@tests/e2e/support/fixtures';
-import { openApp, openAppWithSamples, pickFiles } from '@tests/e2e/support/preview-actions';
+import { openAppWithSamples, pickFiles, reloadApp } from '@tests/e2e/support/preview-actions';
 import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 const FIXTURE_PATH = 'tests/features/project-files/fixtures/version-1.putback';
 
-/** Repeats one photo of the version 1 fixture in `stepCount` states. */
-function createProjectFile(title: string, stepCount: number) {
-  const entries = unzipSync(readFileSync(FIXTURE_PATH));
-  const fixture = JSON.parse(strFromU8(entries['manifest.json']));
-  const [photo] = fixture.photos;
-  const photos = range(stepCount).map(index => ({
-    ...photo,
-    id: randomUUID(),
-    path: `photos/${index}.jpg`
-  }));
-  const states = photos.map(({ id, createdAt }, position) => ({
-    id: randomUUID(),
-    position,
-    primaryPhotoId: id,
-    detailPhotoIds: [],
-    createdAt
-  }));
-  const project = { ...fixture.project, title, coverPhotoId: null };
-  const manifest = { formatVersion: 1, project, states, photos, parts: [], markup: [] };
-  const archive = zipSync({
-    'manifest.json': strToU8(JSON.stringify(manifest)),
-    ...Object.fromEntries(photos.map(({ path }) => [path, entries[photo.path]]))
-  });
+function readProjectFile(filePath: string) {
+  const entries = unzipSync(readFileSync(filePath));
+  return { entries, manifest: JSON.parse(strFromU8(entries['manifest.json'])) };
+}
+
+/** Extends a project to `stepCount` states with a small fixture photo, which imports quickly. */
+function extendProjectFile(filePath: string, title: string, stepCount: number) {
+  const { entries, manifest } = readProjectFile(filePath);
+  const fixture = readProjectFile(FIXTURE_PATH);
+  const [photo] = fixture.manifest.photos;
+  for (let position = manifest.states.length; position < stepCount; position++) {
+    const photoId = randomUUID();
+    const path = `photos/${photoId}.jpg`;
+    entries[path] = fixture.entries[photo.path];
+    manifest.photos.push({ ...photo, id: photoId, path });
+    manifest.states.push({
+      id: randomUUID(),
+      position,
+      primaryPhotoId: photoId,
+      detailPhotoIds: [],
+      createdAt: photo.createdAt
+    });
+  }
+  manifest.project.title = title;
+  const archive = zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) });
 
   return { name: 'Long guide.putback', mimeType: 'application/zip', buffer: Buffer.from(archive) };
 }
@@ -59,9 +60,18 @@ test('printable guide', async ({ page }) => {
 });
 
 test('printable guide of more steps than one PDF holds', async ({ page }) => {
-  const file = createProjectFile('Grandfather’s 1967 roadster: engine, gearbox and rear axle', 201);
-  await openApp(page);
-  await pickFiles(getButton(page, 'Import'), file);
+  await openAppWithSamples(page);
+  await clickButton(page, 'Portable radio');
+  await clickButton(page, 'Export');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Share file')
+  ]);
+  const title = 'Grandfather’s 1967 radio: cabinet, tuner, amplifier and speaker';
+  const file = extendProjectFile(await download.path(), title, 201);
+
+  await reloadApp(page);
+  await pickFiles(getButton(page, 'Import file'), file);
   await clickButton(page, 'Confirm');
   await getButton(page, 'Export').waitFor({ timeout: 240_000 });
   await openPrintScreen(page);

@@ -50,7 +50,7 @@ export function PagePreviews({ projectId }: { projectId: string }): ReactElement
   const box = <View className="border-muted-foreground flex-1 rounded-xs border border-dashed" />;
 
   return (
-    <View className="flex-row gap-2">
+    <View className="mt-3 flex-row gap-2">
       <PagePreview label="Cover">
         {heading}
         {photo}

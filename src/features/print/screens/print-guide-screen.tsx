@@ -23,6 +23,7 @@ import {
 import { findProject } from '@/features/projects/project.repository';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+import { useIsLargeText } from '@/theme/font-scale';
 
 const ORDER_OPTIONS = GUIDE_ORDERS.map(order => ({ value: order, label: ORDER_LABELS[order] }));
 const PAPER_OPTIONS = [
@@ -37,16 +38,14 @@ function PrintForm({ project, guide }: { project: Project; guide: StepSequence }
     ...getLongestRange(1, guide.stepCount)
   }));
   const pdfExport = usePdfExport(project, settings);
+  const isLargeText = useIsLargeText();
 
   return (
     <ScrollScreen footer={<FileExportButtons label="Share PDF" fileExport={pdfExport} />}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" numberOfLines={2}>
         {project.title}
       </Text>
-      <Text tone="muted" className="mt-1 mb-4">
-        Every step with its photos and notes. If you listed parts, each gets a box to tape it into.
-      </Text>
-      <PagePreviews projectId={project.id} />
+      {!isLargeText && <PagePreviews projectId={project.id} />}
       {guide.stepCount > MAX_PRINTED_STEP_COUNT && (
         <StepRangePicker
           stepCount={guide.stepCount}
