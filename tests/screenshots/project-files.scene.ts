@@ -4,12 +4,19 @@ import { readFileSync } from 'node:fs';
 import { test } from '@tests/e2e/support/fixtures';
 import { openSampleState } from '@tests/e2e/support/markup-actions';
 import {
+  openApp,
   openAppWithSamples,
   pickFiles,
   reloadApp,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
-import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
+import {
+  clickButton,
+  clickHeaderBack,
+  createProject,
+  getButton,
+  getVisibleText
+} from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
@@ -70,12 +77,19 @@ test('export and import', async ({ page }) => {
   await captureScreen(page, 'project-files/import-progress');
 });
 
+test('export of a project without states', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, 'Desk lamp');
+  await clickButton(page, 'Export');
+  await captureScreen(page, 'project-files/export-empty');
+});
+
 test('export problems', async ({ page }) => {
   await openAppWithSamples(page);
   await openSampleState(page, 1);
   await padNextPhoto(page);
   await clickButton(page, 'Rotate');
-  await page.getByLabel(/back$/i).last().click();
+  await clickHeaderBack(page);
   await page.getByText(/· \d\d(\.\d)? MB used/).waitFor();
   await clickButton(page, 'Export');
   await clickButton(page, 'Share file');

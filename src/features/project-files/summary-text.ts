@@ -4,17 +4,20 @@ import type { ProjectFileSummary } from '@/features/project-files/export.reposit
 import type { Manifest } from '@/features/project-files/manifest/manifest.schema';
 import { formatCount } from '@/lib/text';
 
-/** Returns, for example, "8 steps · 14 photos · 31 MB". */
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Returns, for example, "8 steps · 14 photos · 31 MB", which wraps only between facts. */
 export function formatFileSummary({
   stepCount,
   photoCount,
   sizeBytes
 }: ProjectFileSummary): string {
-  return [
+  const facts = [
     formatCount(stepCount, 'step'),
     formatCount(photoCount, 'photo'),
     prettyBytes(sizeBytes)
-  ].join(' · ');
+  ];
+  return facts.map(fact => fact.replace(' ', NO_BREAK_SPACE)).join(' · ');
 }
 
 /** Returns null when the file has no progress to keep. */

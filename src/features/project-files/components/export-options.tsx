@@ -44,11 +44,7 @@ export function ExportOptions({
         <OptionCard
           icon={Printer}
           title="Printable guide"
-          description={
-            hasSteps
-              ? 'A PDF that anyone can read\nEvery step and a parts sheet'
-              : 'Add a state to print a guide'
-          }
+          description={hasSteps ? 'A PDF with a parts sheet' : 'Add a state to print a guide'}
           isSelected={!isProjectFile}
           disabled={!hasSteps}
           onPress={() => setFormat('pdf')}

@@ -12,7 +12,7 @@ function confirmSmallerPhotos(): Promise<boolean> {
   return showConfirmDialog({
     title: 'Export with smaller photos?',
     message:
-      'A project file can hold up to 2 GB, and 16 MB for each photo. This project fits if its largest photos are made smaller in the file. The photos in your project stay as they are.',
+      'A project file can hold up to 2 GB, and 16 MB for each photo. This project fits if some photos are made smaller in the file. The photos in your project stay as they are.',
     confirmLabel: 'Use smaller photos'
   });
 }
