@@ -45,12 +45,12 @@ export function NewPartForm({
         label="New part"
         value={name}
         enterKeyHint="done"
+        suggestions={<PartNameSuggestions partId={id} text={name} onSelect={changeName} />}
         quantity={quantity}
         onChangeText={changeName}
         onQuantityChange={setQuantity}
         onSubmitEditing={submitForm}
       />
-      <PartNameSuggestions partId={id} text={name} onSelect={changeName} />
       <SheetFooter>
         <Button label="Add part" icon={Plus} disabled={!hasName} onPress={submitForm} />
       </SheetFooter>

@@ -20,8 +20,8 @@ import type { Size } from '@/lib/image-size';
 import { resolveDocumentUri } from '@/platform/file-locations';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
-/** Fits the placeholder of a missing photo. */
-const MIN_HEIGHT_PX = 220;
+/** Leaves room for the buttons on a panorama. */
+const MIN_HEIGHT_PX = 180;
 
 /** Returns the height of a `PhotoView` whose photo fills `widthPx`; at least `MIN_HEIGHT_PX`. */
 export function getPhotoViewHeight(photoSize: Size, widthPx: number): number {

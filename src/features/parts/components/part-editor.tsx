@@ -76,21 +76,23 @@ export function PartEditor({
         value={draft.name}
         error={draft.name.trim() === '' && !isEmpty ? 'Enter a name' : undefined}
         autoFocus={initialName === ''}
+        suggestions={
+          draft.name !== initialName && (
+            <PartNameSuggestions
+              partId={part.id}
+              text={draft.name}
+              onSelect={name => changeDraft({ name })}
+            />
+          )
+        }
         quantity={draft.quantity}
         onChangeText={name => changeDraft({ name })}
         onQuantityChange={quantity => changeDraft({ quantity })}
         {...returnKeyProps}
       />
-      {draft.name !== initialName && (
-        <PartNameSuggestions
-          partId={part.id}
-          text={draft.name}
-          onSelect={name => changeDraft({ name })}
-        />
-      )}
       <TextField
         label="Part note"
-        placeholder="Which way round, how tight"
+        placeholder="e.g. Notch faces up"
         value={draft.note ?? ''}
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={note => changeDraft({ note })}

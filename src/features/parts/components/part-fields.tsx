@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Stepper } from '@/components/ui/stepper';
@@ -9,12 +9,15 @@ import { useIsLargeText } from '@/theme/font-scale';
 
 /** The text field props apply to the name. */
 interface PartFieldsProps extends ComponentProps<typeof TextField> {
+  /** Shown directly below the name, where the keyboard does not cover it. */
+  suggestions: ReactNode;
   quantity: number;
   onQuantityChange: (quantity: number) => void;
 }
 
 /** A part's name and quantity. They share a row, clear of the keyboard, unless text is large. */
 export function PartFields({
+  suggestions,
   quantity,
   onQuantityChange,
   ...nameProps
@@ -22,24 +25,28 @@ export function PartFields({
   const isLargeText = useIsLargeText();
 
   return (
-    <View className={isLargeText ? 'gap-3' : 'flex-row gap-2'}>
-      <TextField
-        placeholder="e.g. M2 screw"
-        maxLength={MAX_PART_NAME_LENGTH}
-        className={isLargeText ? undefined : 'flex-1'}
-        {...nameProps}
-      />
-      <View className="items-start gap-1.5">
-        <Text variant="label">Quantity</Text>
-        <Stepper
-          label="Quantity"
-          value={quantity}
-          min={1}
-          max={MAX_PART_QUANTITY}
-          className="py-px"
-          onChange={onQuantityChange}
+    <>
+      <View className={isLargeText ? 'gap-3' : 'flex-row gap-2'}>
+        <TextField
+          placeholder="e.g. M2 screw"
+          maxLength={MAX_PART_NAME_LENGTH}
+          className={isLargeText ? undefined : 'flex-1'}
+          {...nameProps}
         />
+        {isLargeText && suggestions}
+        <View className="items-start gap-1.5">
+          <Text variant="label">Quantity</Text>
+          <Stepper
+            label="Quantity"
+            value={quantity}
+            min={1}
+            max={MAX_PART_QUANTITY}
+            className="py-px"
+            onChange={onQuantityChange}
+          />
+        </View>
       </View>
-    </View>
+      {!isLargeText && suggestions}
+    </>
   );
 }

@@ -31,6 +31,7 @@ export function PartNameSuggestions({
           key={name}
           label={name}
           aria-label={`Use name ${name}`}
+          className="py-1"
           onPress={() => onSelect(name)}
         />
       ))}

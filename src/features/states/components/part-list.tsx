@@ -21,10 +21,12 @@ import { formatPartLabel } from '@/features/parts/part-label';
 import { findPartStateId, getParts } from '@/features/parts/part.repository';
 import { PartPins } from '@/features/states/components/part-pins';
 import { clearInvalidPinLinks } from '@/features/states/slot.repository';
+import { useIsLargeText } from '@/theme/font-scale';
 
 export function PartList({ stateId }: { stateId: string }): ReactElement {
   const { crypto } = useAppServices();
   const runTransaction = useTransaction();
+  const isLargeText = useIsLargeText();
   const runDeletion = useDeletion();
   const storedParts = useQuery(getParts, stateId);
   const pins = useQuery(getLinkedPins, stateId);
@@ -80,12 +82,12 @@ export function PartList({ stateId }: { stateId: string }): ReactElement {
             />
           ) : (
             <ListRow
-              title={part.name}
+              title={isLargeText ? formatPartLabel(part) : part.name}
               subtitle={part.note}
               aria-label={`Edit ${formatPartLabel(part)}`}
               accessibilityHint={part.note ?? undefined}
               leading={<PartPins partId={part.id} statePins={pins} />}
-              trailing={<Text variant="bodyStrong">× {part.quantity}</Text>}
+              trailing={!isLargeText && <Text variant="bodyStrong">× {part.quantity}</Text>}
               onPress={() => setRequestedPartId(part.id)}
             />
           )}

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { announceMessage } from '@/components/ui/announcement';
@@ -15,6 +16,7 @@ import { PartList } from '@/features/states/components/part-list';
 import { StateTextField } from '@/features/states/components/state-text-field';
 import { getNextContainerLabel } from '@/features/states/container-label.repository';
 import { findStateText, updateStateText } from '@/features/states/state.repository';
+import { useIsLargeText } from '@/theme/font-scale';
 
 const WORDING: Record<ProjectDirection, { title: string; reminder: string }> = {
   teardown: {
@@ -31,6 +33,7 @@ interface PartsSectionProps {
 
 /** A state's parts, with the label of the container that holds them. */
 export function PartsSection({ projectId, stateId }: PartsSectionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const runTransaction = useTransaction();
   const { title, reminder } = WORDING[useQuery(findProjectDirection, projectId) ?? 'teardown'];
   const label = useQuery(findStateText, stateId, 'containerLabel');
@@ -47,22 +50,24 @@ export function PartsSection({ projectId, stateId }: PartsSectionProps): ReactEl
     }
   }
 
+  const labelButton =
+    label === null ? (
+      <ChipButton label="Add bag label" icon={Plus} onPress={assignNextLabel} />
+    ) : (
+      <ChipButton
+        label={label}
+        aria-label={`Edit label ${label}`}
+        icon={Tag}
+        variant="accent"
+        className={isLargeText ? 'max-w-full' : 'max-w-52'}
+        onPress={() => setIsEditingLabel(true)}
+      />
+    );
+
   return (
     <>
-      <SectionHeader title={title}>
-        {label === null ? (
-          <ChipButton label="Add bag label" icon={Plus} onPress={assignNextLabel} />
-        ) : (
-          <ChipButton
-            label={label}
-            aria-label={`Edit label ${label}`}
-            icon={Tag}
-            variant="accent"
-            className="max-w-52"
-            onPress={() => setIsEditingLabel(true)}
-          />
-        )}
-      </SectionHeader>
+      <SectionHeader title={title}>{!isLargeText && labelButton}</SectionHeader>
+      {isLargeText && <View className="mb-2 items-start">{labelButton}</View>}
       {isEditingLabel && (
         <StateTextField
           stateId={stateId}

@@ -32,6 +32,7 @@ export function usePartMove(projectId: string, position?: number): () => void {
         ? moveAllPartsToPreviousStates(transaction, projectId)
         : movePartsToPreviousState(transaction, projectId, scope)
     );
+    // A state's position equals the displayed number of the state before it.
     showSnackbar(scope === 'all' ? 'Parts moved back one state' : `Parts moved to state ${scope}`);
   });
 

@@ -26,7 +26,7 @@ function showOutcome({ addedCount, unreadableNames }: ImportOutcome): void {
   if (unreadableNames.length > 0) {
     void showMessageDialog({
       title: `${formatCount(unreadableNames.length, 'file')} could not be read`,
-      message: `${addedText}. Left out because the file is damaged, is not a photo or is not saved on this phone:\n\n${unreadableNames.join('\n')}`
+      message: `${addedText}. Each file below is damaged, is not a photo or is not saved on this phone.\n\n${unreadableNames.join('\n')}`
     });
   } else if (addedCount > 0) {
     showSnackbar(addedText);
