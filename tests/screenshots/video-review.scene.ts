@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { test } from '@tests/e2e/support/fixtures';
 import { openApp, updatePreviewSettings } from '@tests/e2e/support/preview-actions';
-import { createProject, getButton } from '@tests/e2e/support/user-actions';
+import {
+  clickHeaderBack,
+  clickMenuItem,
+  createProject,
+  getButton
+} from '@tests/e2e/support/user-actions';
 import { addEvenMarkers, dragTimelineTo, importVideo } from '@tests/e2e/video/review-actions';
 import { generateTeardownVideo, type VideoFile } from '@tests/e2e/video/teardown-video';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
@@ -10,8 +15,9 @@ import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-time
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
 async function captureAfterDecoding(page: Page, name: string) {
-  await page
-    .getByTestId('frame-thumbnail')
+  const thumbnails = page.getByTestId('frame-thumbnail');
+  await thumbnails.first().waitFor();
+  await thumbnails
     .filter({ hasNot: page.locator('img') })
     .or(page.getByText('Comparing frames…'))
     .first()
@@ -53,7 +59,7 @@ test('landscape video', async ({ browser, page }) => {
 
   await getButton(page, 'Zoom timeline').click();
   await captureScreen(page, 'video/review-zoom-menu');
-  await page.getByRole('menuitem', { name: 'Show 10 seconds' }).click();
+  await clickMenuItem(page, '10 seconds');
   await captureAfterDecoding(page, 'review-zoomed');
 
   await updatePreviewSettings(page, { isStorageFull: true });
@@ -62,13 +68,27 @@ test('landscape video', async ({ browser, page }) => {
   await getButton(page, 'OK').click();
   await updatePreviewSettings(page, { isStorageFull: false });
   await captureTask(page, 'Extract 6 states', 'review-extracting');
+});
+
+test('extracted video', async ({ browser, page }) => {
+  await openReview(page, await generateTeardownVideo(browser, { width: 960, height: 540 }));
+  await page.getByRole('switch', { name: 'Sharpen frames' }).click();
+  await addEvenMarkers(page, 4);
+  await getButton(page, 'Extract 4 states').click();
+
+  await getButton(page, 'Project options').click();
+  await clickMenuItem(page, 'Source videos');
+  await getButton(page, 'Review again').click();
+  await captureAfterDecoding(page, 'review-again');
+  await clickHeaderBack(page);
+  await clickHeaderBack(page);
 
   await getButton(page, 'State 2').click();
   await getButton(page, 'Watch video').click();
   await getButton(page, 'Pause').click();
   await captureAfterDecoding(page, 'playback');
 
-  await page.getByLabel(/back$/i).last().click();
+  await clickHeaderBack(page);
   await page.evaluate(async () => {
     const documents = await (
       await navigator.storage.getDirectory()
@@ -103,7 +123,7 @@ test('hand-held portrait video', async ({ browser, page }) => {
 
   await getButton(page, 'Review options').click();
   await captureScreen(page, 'video/review-menu');
-  await page.getByRole('menuitem', { name: 'Discard review' }).click();
+  await clickMenuItem(page, 'Discard review');
   await captureScreen(page, 'video/review-discard-dialog');
 
   await getButton(page, 'Cancel').click();

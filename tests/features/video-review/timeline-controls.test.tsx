@@ -46,7 +46,7 @@ it('reaches one frame of an hour after zooming from the menu', async () => {
   await dragTimelineTo(0.5);
 
   await pressButton('Zoom timeline');
-  await pressControl('menuitem', 'Show 2 seconds');
+  await pressControl('menuitem', '2 seconds');
   await dragTimelineTo(0.52);
 
   expect(screen.getByText('30:00.040')).toBeOnTheScreen();

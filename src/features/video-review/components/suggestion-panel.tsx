@@ -95,16 +95,16 @@ export function SuggestionPanel({
         actions={
           <View className="mr-1.5 shrink flex-row flex-wrap justify-end">
             <Button
-              label="Dismiss all"
-              variant="text"
-              size="small"
-              onPress={() => suggestions.dismissSuggestions(timesMs)}
-            />
-            <Button
               label="Accept all"
               variant="text"
               size="small"
               onPress={() => suggestions.acceptSuggestions(timesMs)}
+            />
+            <Button
+              label="Dismiss all"
+              variant="text"
+              size="small"
+              onPress={() => suggestions.dismissSuggestions(timesMs)}
             />
           </View>
         }

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { ActionMenu } from '@/components/ui/action-menu';
 
 const ZOOM_PRESETS = [
-  { label: 'Show 10 minutes', spanMs: 600_000 },
-  { label: 'Show 1 minute', spanMs: 60_000 },
-  { label: 'Show 10 seconds', spanMs: 10_000 },
-  { label: 'Show 2 seconds', spanMs: 2000 }
+  { label: '10 minutes', spanMs: 600_000 },
+  { label: '1 minute', spanMs: 60_000 },
+  { label: '10 seconds', spanMs: 10_000 },
+  { label: '2 seconds', spanMs: 2000 }
 ];
 
 interface TimelineZoomMenuProps {
@@ -29,7 +29,7 @@ export function TimelineZoomMenu({
   }
 
   const currentSpanMs = Math.round(spanMs);
-  const actions = [{ label: 'Show whole video', spanMs: durationMs }, ...presets].map(preset => ({
+  const actions = [{ label: 'Whole video', spanMs: durationMs }, ...presets].map(preset => ({
     label: preset.label,
     icon: preset.spanMs < currentSpanMs ? ZoomIn : ZoomOut,
     disabled: preset.spanMs === currentSpanMs,
