@@ -9,7 +9,7 @@ import {
   simulateAppSwitch,
   updatePreviewSettings
 } from '@tests/e2e/support/preview-actions';
-import { createProject, getButton } from '@tests/e2e/support/user-actions';
+import { clickMenuItem, createProject, getButton } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 import { disableSnackbarTimeout } from '@tests/screenshots/support/snackbar-timeout';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
@@ -18,7 +18,7 @@ const PROJECT_TITLE = 'Kitchen radio';
 
 async function openSourceVideos(page: Page) {
   await getButton(page, 'Project options').click();
-  await page.getByRole('menuitem', { name: 'Source videos' }).click();
+  await clickMenuItem(page, 'Source videos');
 }
 
 test('record session, drafts and source videos', async ({ page }) => {
@@ -70,12 +70,21 @@ test('record session, drafts and source videos', async ({ page }) => {
 
   await getButton(page, 'Delete: This recording won’t play').click();
   await captureScreen(page, 'recording/delete-unplayable');
+
+  await getButton(page, 'Delete recording').click();
+  await captureScreen(page, 'recording/source-video');
 });
 
-test('microphone denied', async ({ page }) => {
+test('denied permissions', async ({ page }) => {
   await openApp(page);
   await createProject(page, PROJECT_TITLE);
-  await updatePreviewSettings(page, { isMicrophoneDenied: true });
+  await updatePreviewSettings(page, { isCameraDenied: true });
+  await getButton(page, 'Record session').click();
+  await getButton(page, 'Open settings').waitFor();
+  await captureScreen(page, 'recording/camera-denied');
+  await getButton(page, 'Close').click();
+
+  await updatePreviewSettings(page, { isCameraDenied: false, isMicrophoneDenied: true });
   await getButton(page, 'Record session').click();
   await disableSnackbarTimeout(page);
   await page.getByRole('switch', { name: 'Audio' }).click();
