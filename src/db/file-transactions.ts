@@ -13,6 +13,11 @@ export type ProgressOptions = Pick<TaskOptions, 'onProgress'>;
 
 const DELETION_BATCH_SIZE = 100;
 
+/** Android restarted the activity during a write, and the startup cleanup deleted its files. */
+export class InterruptedWriteError extends Error {
+  override readonly name = 'InterruptedWriteError';
+}
+
 /** Never rejects: a path that cannot be deleted stays pending for the next launch. */
 export async function deletePendingFiles(
   { store, files }: StorageServices,
@@ -65,9 +70,10 @@ export async function commitWithFiles<TWritten>(
     const written = await runWithFreeSpaceCheck(files, writeFiles, requiredBytes);
     store.runTransaction(transaction => {
       const pendingCount = clearPendingPaths(transaction, paths);
-      // Android restarted the activity during the write, and the startup cleanup deleted its files.
       if (pendingCount < paths.length) {
-        throw new Error(`Only ${pendingCount} of ${paths.length} paths are still pending`);
+        throw new InterruptedWriteError(
+          `Only ${pendingCount} of ${paths.length} paths are still pending`
+        );
       }
       writeRows(transaction, written);
     });

@@ -1,10 +1,17 @@
 import { runStartupTasks } from '@/app/use-startup-tasks';
 import { runStartupCleanup } from '@/db/startup-cleanup';
-import { deleteProjectWithShots, savePendingShot } from '@/features/capture/pending-shot.service';
+import {
+  deleteProjectWithShots,
+  recoverPendingShots,
+  savePendingShot
+} from '@/features/capture/pending-shot.service';
 import { getSlotDestination } from '@/features/capture/shot-destination.repository';
 import { useUnsavedShotStore } from '@/features/capture/unsaved-shots';
 import { createShotFixture, listPhotoWidths } from '@tests/features/capture/shot-fixture';
-import { createTestAppServices } from '@tests/support/create-test-app-services';
+import {
+  createTestAppServices,
+  type TestAppServices
+} from '@tests/support/create-test-app-services';
 import { createTestServices, relaunchServices } from '@tests/support/create-test-services';
 import { failCalls } from '@tests/support/fail-calls';
 import { getStoredStates } from '@tests/support/project-fixture';
@@ -18,6 +25,15 @@ afterEach(() => jest.useRealTimers());
 
 function getUnsavedShots() {
   return useUnsavedShotStore.getState().shots;
+}
+
+/** Runs `operation` after the next photo's files are written and before its rows are committed. */
+function runBeforeNextCommit({ crypto }: TestAppServices, operation: () => Promise<unknown>) {
+  const { computeSha256 } = crypto;
+  jest.spyOn(crypto, 'computeSha256').mockImplementationOnce(async bytes => {
+    await operation();
+    return computeSha256(bytes);
+  });
 }
 
 it('saves the queued shots in order at their insertion point after a kill', async () => {
@@ -109,11 +125,7 @@ it('keeps a shot after the database is lost', async () => {
 it('saves a shot whose write an activity restart interrupted', async () => {
   const { services, takeShot } = createShotFixture();
   const shot = await takeShot();
-  const { computeSha256 } = services.crypto;
-  jest.spyOn(services.crypto, 'computeSha256').mockImplementationOnce(async bytes => {
-    await runStartupCleanup(createTestAppServices(services));
-    return computeSha256(bytes);
-  });
+  runBeforeNextCommit(services, () => runStartupCleanup(createTestAppServices(services)));
   await expect(savePendingShot(services, shot)).rejects.toThrow('still pending');
 
   await runStartupTasks(createTestAppServices(services));
@@ -121,7 +133,41 @@ it('saves a shot whose write an activity restart interrupted', async () => {
   expect(listPhotoWidths(services)).toEqual([48, 10, 48]);
 });
 
+describe('a shot that its queue commits while a restarted activity recovers it', () => {
+  async function saveDuringRecovery() {
+    const { services, takeShot } = createShotFixture();
+    const shot = await takeShot();
+    runBeforeNextCommit(services, () => savePendingShot(services, shot));
+    await recoverPendingShots(createTestAppServices(services));
+
+    return services;
+  }
+
+  it('becomes one state', async () => {
+    const services = await saveDuringRecovery();
+
+    expect(listPhotoWidths(services)).toEqual([48, 10, 48]);
+    expectConsistentStorage(services);
+  });
+
+  it('is not listed as unsaved', async () => {
+    await saveDuringRecovery();
+
+    expect(getUnsavedShots()).toEqual([]);
+  });
+});
+
 describe('the deletion of a project', () => {
+  it('leaves no unsaved shot when it interrupts the recovery', async () => {
+    const { services, projectId, takeShot } = createShotFixture();
+    await takeShot();
+    runBeforeNextCommit(services, () => deleteProjectWithShots(services, projectId));
+
+    await recoverPendingShots(createTestAppServices(services));
+
+    expect(getUnsavedShots()).toEqual([]);
+  });
+
   it('keeps the shots of other projects', async () => {
     const { services, projectId, takeShot } = createShotFixture();
     await takeShot();

@@ -7,6 +7,7 @@ import {
   clearUnsavedShots,
   removeUnsavedShot
 } from '@/features/capture/unsaved-shots';
+import { findPhoto } from '@/features/photos/photo.repository';
 import { deleteProject, findProject } from '@/features/projects/project.repository';
 import {
   createStateFromPhoto,
@@ -14,6 +15,7 @@ import {
   type SlotTarget
 } from '@/features/states/state-photo.service';
 import { resolveDocumentUri } from '@/platform/file-locations';
+import type { Database } from '@/platform/services/database';
 
 /**
  * Saves `shot` in `target`, or as a new state by default, and returns the state's id. After a
@@ -24,13 +26,27 @@ export async function savePendingShot(
   shot: PendingShot,
   target?: SlotTarget
 ): Promise<string> {
-  const { path, projectId, followingStateCount, takenAt } = shot;
-  const source = { sourceUri: resolveDocumentUri(services.files, path), obsoletePaths: [path] };
+  const { photoId, path, projectId, followingStateCount, takenAt } = shot;
+  const source = {
+    photoId,
+    sourceUri: resolveDocumentUri(services.files, path),
+    obsoletePaths: [path]
+  };
   const stateId = target
     ? await saveSlotPhoto(services, { ...source, ...target }).then(() => target.stateId)
     : await createStateFromPhoto(services, { ...source, projectId, followingStateCount, takenAt });
   removeUnsavedShot(shot);
   return stateId;
+}
+
+/**
+ * False once the shot's project is deleted or the shot is committed. After an Android activity
+ * restart, the previous activity's queue and `recoverPendingShots` both try to commit it.
+ */
+export function isShotPending(database: Database, { projectId, photoId }: PendingShot): boolean {
+  return (
+    findProject(database, projectId) !== undefined && findPhoto(database, photoId) === undefined
+  );
 }
 
 export async function discardPendingShot({ files }: AppServices, shot: PendingShot): Promise<void> {
@@ -51,12 +67,13 @@ export async function recoverPendingShots(services: AppServices): Promise<void> 
     const takenAtMs = shot.takenAt.getTime();
     // A time in the future means that the clock was set back after the shot.
     const isFromThisLaunch = takenAtMs > openedAtMs && takenAtMs <= Date.now();
-    if (isFromThisLaunch || findProject(database, shot.projectId) === undefined) {
+    if (isFromThisLaunch || !isShotPending(database, shot)) {
       continue;
     }
     if (shot.stateId === undefined) {
-      await savePendingShot(services, shot).catch(() => addUnsavedShot(shot));
-    } else {
+      await Promise.allSettled([savePendingShot(services, shot)]);
+    }
+    if (isShotPending(database, shot)) {
       addUnsavedShot(shot);
     }
   }

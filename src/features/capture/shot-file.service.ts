@@ -19,6 +19,8 @@ export interface ShotDestination {
 }
 
 export interface PendingShot extends ShotDestination {
+  /** The primary key of the photo that the shot becomes, so a second commit of it fails. */
+  photoId: string;
   /** Relative to the document directory. */
   path: string;
   takenAt: Date;
@@ -26,8 +28,9 @@ export interface PendingShot extends ShotDestination {
 
 function parseFileName(fileName: string): PendingShot {
   const fields = fileName.replace(FILE_EXTENSION, '').split(FIELD_SEPARATOR);
-  const [takenAtMs, projectId, followingStateCount, , stateId] = fields;
+  const [takenAtMs, projectId, followingStateCount, photoId, stateId] = fields;
   return {
+    photoId,
     path: PENDING_SHOT_DIRECTORY + fileName,
     takenAt: new Date(Number(takenAtMs)),
     projectId,

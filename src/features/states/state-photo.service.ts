@@ -17,6 +17,8 @@ interface PhotoSource {
   sourceUri: string;
   /** Stored files to delete once the photo is committed. */
   obsoletePaths?: string[];
+  /** The id of the new photo. Defaults to a random UUID. */
+  photoId?: string;
 }
 
 interface NewStatePhoto extends PhotoSource {
@@ -35,10 +37,10 @@ export async function createStateFromPhoto(
     sourceUri,
     followingStateCount = 0,
     takenAt = new Date(),
-    obsoletePaths = []
+    obsoletePaths = [],
+    photoId = services.crypto.createUuid()
   }: NewStatePhoto
 ): Promise<string> {
-  const photoId = services.crypto.createUuid();
   const state = { id: services.crypto.createUuid(), primaryPhotoId: photoId, createdAt: takenAt };
   await commitWithPhoto(services, {
     sourceUri,
@@ -62,16 +64,25 @@ export interface SlotTarget {
 /** Stores the image in `slot`. Throws `PhotoChangedError` if that would delete another photo. */
 export function saveSlotPhoto(
   services: AppServices,
-  { stateId, slot, sourceUri, replacedPhotoId = null, obsoletePaths = [] }: SlotTarget & PhotoSource
+  {
+    stateId,
+    slot,
+    sourceUri,
+    replacedPhotoId = null,
+    obsoletePaths = [],
+    photoId = services.crypto.createUuid()
+  }: SlotTarget & PhotoSource
 ): Promise<void> {
   return commitWithPhoto(services, {
     sourceUri,
     writeRows(transaction, file) {
-      const photoId = getState(transaction, stateId)[getSlotColumn(slot)];
-      if (photoId !== null && photoId !== replacedPhotoId) {
-        throw new PhotoChangedError(`Expected ${replacedPhotoId} in ${slot}, found ${photoId}`);
+      const currentPhotoId = getState(transaction, stateId)[getSlotColumn(slot)];
+      if (currentPhotoId !== null && currentPhotoId !== replacedPhotoId) {
+        throw new PhotoChangedError(
+          `Expected ${replacedPhotoId} in ${slot}, found ${currentPhotoId}`
+        );
       }
-      setSlotPhoto(transaction, stateId, slot, { id: services.crypto.createUuid(), ...file });
+      setSlotPhoto(transaction, stateId, slot, { id: photoId, ...file });
       markFilesObsolete(transaction, obsoletePaths);
     }
   });

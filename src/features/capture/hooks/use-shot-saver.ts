@@ -1,10 +1,14 @@
 import { useErrorReporter } from '@/components/hooks/use-error-reporter';
 import { showMessageDialog } from '@/components/ui/dialog';
 import { useAppServices } from '@/db/app-services';
-import { discardPendingShot, savePendingShot } from '@/features/capture/pending-shot.service';
+import { InterruptedWriteError } from '@/db/file-transactions';
+import {
+  discardPendingShot,
+  isShotPending,
+  savePendingShot
+} from '@/features/capture/pending-shot.service';
 import type { PendingShot } from '@/features/capture/shot-file.service';
 import { addUnsavedShot } from '@/features/capture/unsaved-shots';
-import { findProject } from '@/features/projects/project.repository';
 import type { SlotTarget } from '@/features/states/state-photo.service';
 import { StorageFullError } from '@/lib/storage-full-error';
 
@@ -30,10 +34,14 @@ export function useShotSaver(): ShotSaver {
 
   return (shot, target) =>
     savePendingShot(services, shot, target).catch(async (error: unknown) => {
+      // After an interrupted write, the restarted app recovers the shot.
+      if (error instanceof InterruptedWriteError || !isShotPending(services.store.database, shot)) {
+        return null;
+      }
       if (error instanceof StorageFullError) {
         await Promise.allSettled([discardPendingShot(services, shot)]);
         reportError(error);
-      } else if (findProject(services.store.database, shot.projectId)) {
+      } else {
         keepShot(shot);
       }
       return null;
