@@ -35,6 +35,6 @@ test('a shot that cannot be saved', async ({ page }) => {
   await captureScreen(page, 'capture/unsaved-shot-sheet');
 
   await page.getByRole('img', { name: 'The new photo' }).dispatchEvent('error');
-  await getVisibleText(page, 'This photo cannot be shown').waitFor();
-  await captureScreen(page, 'capture/unsaved-shot-damaged');
+  await getVisibleText(page, 'The preview did not load').waitFor();
+  await captureScreen(page, 'capture/unsaved-shot-preview-failure');
 });

@@ -5,6 +5,12 @@ import type { PendingShot } from '@/features/capture/shot-file.service';
 /** The pending shots that wait for the user to save or discard them. */
 export const useUnsavedShotStore = create<{ shots: PendingShot[] }>(() => ({ shots: [] }));
 
+/** `projectId` defaults to every project. */
+export function useUnsavedShots(projectId?: string): PendingShot[] {
+  const shots = useUnsavedShotStore(store => store.shots);
+  return shots.filter(shot => projectId === undefined || shot.projectId === projectId);
+}
+
 export function addUnsavedShot(shot: PendingShot): void {
   removeUnsavedShot(shot);
   useUnsavedShotStore.setState(({ shots }) => ({ shots: [...shots, shot] }));

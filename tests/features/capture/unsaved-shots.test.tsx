@@ -2,9 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit/promise';
 import { Image } from 'expo-image';
 
+import { runStartupTasks } from '@/app/use-startup-tasks';
+import { runStartupCleanup } from '@/db/startup-cleanup';
 import { deleteProjectWithShots } from '@/features/capture/pending-shot.service';
 import { openCamera } from '@tests/features/capture/open-camera';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
+import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { createProject } from '@tests/support/factories';
 import { failCalls } from '@tests/support/fail-calls';
 import { getStoredStates } from '@tests/support/project-fixture';
@@ -35,14 +38,24 @@ describe('a Photo capture shot whose save fails', () => {
     expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
   });
 
-  it('is shown as damaged when it cannot be decoded', async () => {
-    await failShot();
+  it('can be saved after its preview fails to load', async () => {
+    const { services } = await failShot();
     await pressButton(CARD_NAME);
-
     act(() => screen.UNSAFE_getByType(Image).props.onError());
+    expect(screen.getByText('The preview did not load')).toBeOnTheScreen();
 
-    expect(screen.getByText('This photo cannot be shown')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Save as a new state' })).toBeNull();
+    await pressButton('Save as a new state');
+
+    expect(getStoredStates(services)).toHaveLength(1);
+  });
+
+  it('is named by the dialog that deletes its project', async () => {
+    await failShot();
+    await pressButton('Desk radio');
+
+    await selectMenuItem('Project options', 'Delete project');
+
+    expect(screen.getByText(/along with 1 unsaved photo/)).toBeOnTheScreen();
   });
 
   it('is not offered in another project', async () => {
@@ -78,6 +91,23 @@ it('reports no failure for a shot whose project is deleted during its save', asy
 
   expect(screen.queryByText('This photo is not saved yet')).toBeNull();
 });
+
+it.each([
+  ['before', runStartupCleanup],
+  ['after', runStartupTasks]
+])(
+  'reports no failure for a save that ends %s a restarted activity recovers its shot',
+  async (_, runStartup) => {
+    const { services } = await openCamera();
+    jest.spyOn(services.crypto, 'computeSha256').mockReturnValueOnce(delay(1000).then(() => ''));
+    await pressButton('Shutter');
+
+    await act(() => runStartup(createTestAppServices(services)));
+    await advanceTime(1000);
+
+    expect(screen.queryByText('This photo is not saved yet')).toBeNull();
+  }
+);
 
 it('replaces a photo with a slot camera shot after a kill only once the user confirms', async () => {
   const { app, state } = await openStateEditor();

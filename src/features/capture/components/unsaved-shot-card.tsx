@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useQuery } from '@/db/use-query';
 import { UnsavedShotSheet } from '@/features/capture/components/unsaved-shot-sheet';
 import type { PendingShot } from '@/features/capture/shot-file.service';
-import { useUnsavedShotStore } from '@/features/capture/unsaved-shots';
+import { useUnsavedShots } from '@/features/capture/unsaved-shots';
 import { findProject } from '@/features/projects/project.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
@@ -24,9 +24,7 @@ export function UnsavedShotCard({
   projectId,
   className
 }: UnsavedShotCardProps): ReactElement | null {
-  const shots = useUnsavedShotStore(store => store.shots).filter(
-    shot => projectId === undefined || shot.projectId === projectId
-  );
+  const shots = useUnsavedShots(projectId);
 
   return shots.length === 0 ? null : (
     <Card className={className}>

@@ -1,18 +1,20 @@
 import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
 import { useAppServices } from '@/db/app-services';
 import { useQuery } from '@/db/use-query';
 import { SlotList } from '@/features/capture/components/slot-list';
 import { useUnsavedShotActions } from '@/features/capture/hooks/use-unsaved-shot-actions';
 import { findTargetState } from '@/features/capture/shot-destination.repository';
 import type { PendingShot } from '@/features/capture/shot-file.service';
-import { UnavailablePhoto } from '@/features/markup/components/unavailable-photo';
 import { resolveDocumentUri } from '@/platform/file-locations';
 
 interface UnsavedShotSheetProps {
@@ -30,7 +32,7 @@ export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps
     shot,
     onClose
   );
-  const [isReadable, setIsReadable] = useState(true);
+  const [hasPreviewError, setHasPreviewError] = useState(false);
 
   function keepShot(): void {
     if (!isSaving) {
@@ -52,8 +54,10 @@ export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps
       canSwipeToClose={!isSaving}
       onClose={keepShot}
     >
-      <View className="bg-background h-44 justify-center overflow-hidden rounded-lg">
-        {isReadable ? (
+      <View className="bg-background min-h-44 justify-center overflow-hidden rounded-lg">
+        {hasPreviewError ? (
+          <UnavailablePreview />
+        ) : (
           <Image
             accessibilityLabel="The new photo"
             source={{ uri: resolveDocumentUri(files, shot.path) }}
@@ -61,23 +65,36 @@ export function UnsavedShotSheet({ shot, title, onClose }: UnsavedShotSheetProps
             cachePolicy="none"
             enforceEarlyResizing
             style={StyleSheet.absoluteFill}
-            onError={() => setIsReadable(false)}
+            onError={() => setHasPreviewError(true)}
           />
-        ) : (
-          <UnavailablePhoto />
         )}
         {isSaving && <Spinner size="large" />}
       </View>
       <View className="gap-1">
-        {isReadable && saveControl}
+        {saveControl}
         <Button
           label="Discard"
-          variant={isReadable ? 'text' : 'danger'}
+          variant="text"
           size="small"
           disabled={isSaving}
           onPress={() => discardShot()}
         />
       </View>
     </Sheet>
+  );
+}
+
+/** The preview can fail for an intact file, for example when memory is low. */
+function UnavailablePreview(): ReactElement {
+  return (
+    <View className="items-center gap-1 p-4">
+      <Icon icon={ImageOff} tone="muted" size={32} />
+      <Text variant="bodyStrong" className="mt-2 text-center">
+        The preview did not load
+      </Text>
+      <Text variant="small" tone="muted" className="text-center">
+        The photo may still be fine. Save it to check.
+      </Text>
+    </View>
   );
 }
