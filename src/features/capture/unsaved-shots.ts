@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { create } from 'zustand';
 
 import type { PendingShot } from '@/features/capture/shot-file.service';
@@ -19,6 +20,13 @@ export function addUnsavedShot(shot: PendingShot): void {
 export function removeUnsavedShot({ path }: PendingShot): void {
   useUnsavedShotStore.setState(({ shots }) => ({
     shots: shots.filter(shot => shot.path !== path)
+  }));
+}
+
+/** Does nothing for a shot that is not in the list. */
+export function moveUnsavedShotToEnd({ path }: PendingShot): void {
+  useUnsavedShotStore.setState(({ shots }) => ({
+    shots: partition(shots, shot => shot.path !== path).flat()
   }));
 }
 

@@ -6,12 +6,14 @@ import { runStartupTasks } from '@/app/use-startup-tasks';
 import { runStartupCleanup } from '@/db/startup-cleanup';
 import { deleteProjectWithShots } from '@/features/capture/pending-shot.service';
 import { openCamera } from '@tests/features/capture/open-camera';
+import { listPhotoWidths } from '@tests/features/capture/shot-fixture';
 import { openStateEditor } from '@tests/features/states/open-state-editor';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { createProject } from '@tests/support/factories';
 import { failCalls } from '@tests/support/fail-calls';
 import { getStoredStates } from '@tests/support/project-fixture';
 import { expectConsistentStorage } from '@tests/support/storage-consistency';
+import { createTestJpeg } from '@tests/support/test-images';
 import { advanceTime, pressButton, selectMenuItem } from '@tests/support/user-actions';
 
 const CARD_NAME = /1 unsaved photo/;
@@ -78,6 +80,24 @@ describe('a Photo capture shot whose save fails', () => {
     await screen.findByRole('button', { name: 'Keypad' });
     expect(screen.queryByRole('button', { name: CARD_NAME })).toBeNull();
   });
+});
+
+it('opens the next unsaved shot after the first is kept', async () => {
+  const { services } = await openCamera();
+  for (const width of [10, 20]) {
+    services.camera.queuedPictures.push(createTestJpeg({ width }));
+    failCalls(services, 'decodeImage');
+    await pressButton('Shutter');
+    await pressButton('OK');
+  }
+  await pressButton('Close');
+  await pressButton(/2 unsaved photos/);
+  await pressButton('Close');
+
+  await pressButton(/2 unsaved photos/);
+  await pressButton('Save as a new state');
+
+  expect(listPhotoWidths(services)).toEqual([20]);
 });
 
 it('reports no failure for a shot whose project is deleted during its save', async () => {

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useQuery } from '@/db/use-query';
 import { UnsavedShotSheet } from '@/features/capture/components/unsaved-shot-sheet';
 import type { PendingShot } from '@/features/capture/shot-file.service';
-import { useUnsavedShots } from '@/features/capture/unsaved-shots';
+import { moveUnsavedShotToEnd, useUnsavedShots } from '@/features/capture/unsaved-shots';
 import { findProject } from '@/features/projects/project.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
@@ -49,6 +49,12 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
   const [isOpen, setIsOpen] = useState(false);
   const dateText = `Taken ${formatRelativeDay(shot.takenAt)}`;
 
+  function closeSheet(): void {
+    setIsOpen(false);
+    // A shot that cannot be saved must not block access to the others.
+    moveUnsavedShotToEnd(shot);
+  }
+
   return (
     <>
       <ListRow
@@ -64,7 +70,7 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <UnsavedShotSheet shot={shot} onClose={() => setIsOpen(false)} />}
+      {isOpen && <UnsavedShotSheet shot={shot} onClose={closeSheet} />}
     </>
   );
 }
