@@ -100,6 +100,12 @@ describe('parts', () => {
     }
   });
 
+  it('counts a single part, whose row can be below the viewport', async () => {
+    await renderGuide(createGuide({ completedCount: 1 }));
+
+    expect(screen.getByText('1 part')).toBeOnTheScreen();
+  });
+
   it('keeps a checked part after a kill', async () => {
     const guide = createGuide({ completedCount: 1 });
     const app = await renderGuide(guide);

@@ -84,8 +84,8 @@ export function StepDetails({
             <Text role="heading" variant="heading" className="shrink">
               {parts.length > 0 ? partsHeading : headingWithoutParts}
             </Text>
-            {/* The last rows can be entirely below the viewport. */}
-            {parts.length > 1 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
+            {/* A long note or a short screen can leave every row below the viewport. */}
+            {parts.length > 0 && <Text tone="muted">{formatCount(totalQuantity, 'part')}</Text>}
           </View>
           <WatchVideoButton state={state} />
           {state.containerLabel !== null && (
