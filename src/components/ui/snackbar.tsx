@@ -5,10 +5,12 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { useDoubleTapGuard } from '@/components/hooks/use-double-tap-guard';
 import { announceMessage } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { useSnackbarAnchorHeight } from '@/components/ui/snackbar-anchor';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { TaskProgress } from '@/lib/long-task';
 import { calculateProgressPercent } from '@/lib/progress-percent';
 import { ColorSchemeScope, useScopedColorScheme } from '@/theme/color-scheme';
@@ -62,6 +64,37 @@ export function SnackbarHost(): ReactElement | null {
   return request && <Snackbar request={request} />;
 }
 
+/** The content of a snackbar with an action, which takes the taps of whatever it covers. */
+function ActionContent({ message, action }: Required<SnackbarRequest>): ReactElement {
+  // The snackbar can appear over the button that caused it.
+  const isGuarded = useDoubleTapGuard();
+
+  function runAction(): void {
+    hideSnackbar();
+    action.onPress();
+  }
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Dismisses this message"
+        isLocked={isGuarded}
+        className="min-h-12 shrink grow basis-36 justify-center px-2 py-3"
+        onPress={hideSnackbar}
+      >
+        <Text>{message}</Text>
+      </Touchable>
+      <Button
+        label={action.label}
+        variant="text"
+        size="small"
+        isLocked={isGuarded}
+        onPress={runAction}
+      />
+    </>
+  );
+}
+
 function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   const { message, action } = request;
   const insets = useSafeAreaInsets();
@@ -72,11 +105,6 @@ function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
     const timer = setTimeout(hideSnackbar, request.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [request]);
-
-  function runAction(): void {
-    hideSnackbar();
-    action?.onPress();
-  }
 
   return (
     <ColorSchemeScope colorScheme={inverseColorScheme}>
@@ -91,9 +119,10 @@ function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
             className="border-border bg-muted min-h-12 flex-row flex-wrap items-center justify-end rounded-md border px-2"
             style={FLOATING_SHADOW}
           >
-            <Text className="grow basis-36 px-2 py-3">{message}</Text>
-            {action && (
-              <Button label={action.label} variant="text" size="small" onPress={runAction} />
+            {action ? (
+              <ActionContent message={message} action={action} />
+            ) : (
+              <Text className="grow basis-36 px-2 py-3">{message}</Text>
             )}
           </View>
         </Animated.View>

@@ -43,6 +43,27 @@ it('runs its action and disappears', async () => {
   expect(screen.queryByText('Part deleted')).toBeNull();
 });
 
+it('disappears without running its action when its message is tapped', async () => {
+  const onPress = jest.fn();
+  renderComponent(<View />);
+  act(() => showSnackbar('Part deleted', { label: 'Undo', onPress }));
+  await advanceTime(1000);
+
+  await pressButton('Part deleted');
+
+  expect(screen.queryByText('Part deleted')).toBeNull();
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it.each(['Part deleted', 'Undo'])('ignores the second tap of a double tap on %s', text => {
+  renderComponent(<View />);
+  act(() => showSnackbar('Part deleted', { label: 'Undo', onPress: jest.fn() }));
+
+  fireEvent.press(screen.getByText(text));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 it('disappears after a timeout', async () => {
   renderComponent(<View />);
   act(() => showSnackbar('Saved'));
