@@ -4,7 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { test } from '@tests/e2e/support/fixtures';
-import { openAppWithSamples, pickFiles, reloadApp } from '@tests/e2e/support/preview-actions';
+import {
+  openApp,
+  openAppWithSamples,
+  pickFiles,
+  reloadApp
+} from '@tests/e2e/support/preview-actions';
 import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
@@ -14,6 +19,11 @@ const FIXTURE_PATH = 'tests/features/project-files/fixtures/version-1.putback';
 function readProjectFile(filePath: string) {
   const entries = unzipSync(readFileSync(filePath));
   return { entries, manifest: JSON.parse(strFromU8(entries['manifest.json'])) };
+}
+
+function createProjectFile({ entries, manifest }: ReturnType<typeof readProjectFile>) {
+  const archive = zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) });
+  return { name: 'Long guide.putback', mimeType: 'application/zip', buffer: Buffer.from(archive) };
 }
 
 /** Extends a project to `stepCount` states with a small fixture photo, which imports quickly. */
@@ -35,9 +45,20 @@ function extendProjectFile(filePath: string, title: string, stepCount: number) {
     });
   }
   manifest.project.title = title;
-  const archive = zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) });
 
-  return { name: 'Long guide.putback', mimeType: 'application/zip', buffer: Buffer.from(archive) };
+  return createProjectFile({ entries, manifest });
+}
+
+/** Each of the 2 million characters in the notes takes 8 bytes in the printed document. */
+function createFileWithLongNotes() {
+  const { entries, manifest } = readProjectFile(FIXTURE_PATH);
+  for (let index = 0; index < 200; index++) {
+    const stateId = manifest.states[index % 2].id;
+    const note = '螺'.repeat(10_000);
+    manifest.parts.push({ id: randomUUID(), stateId, name: 'Screw', quantity: 1, note });
+  }
+
+  return createProjectFile({ entries, manifest });
 }
 
 async function openPrintScreen(page: Page) {
@@ -76,4 +97,17 @@ test('printable guide of more steps than one PDF holds', async ({ page }) => {
   await getButton(page, 'Export').waitFor({ timeout: 240_000 });
   await openPrintScreen(page);
   await captureScreen(page, 'print/step-range');
+});
+
+test('printable guide with more text than one PDF holds', async ({ page }) => {
+  await openApp(page);
+  await pickFiles(getButton(page, 'Import file'), createFileWithLongNotes());
+  await clickButton(page, 'Confirm');
+  await openPrintScreen(page);
+  await clickButton(page, 'Share PDF');
+  await getButton(page, 'OK').waitFor();
+  await captureScreen(page, 'print/too-much-text');
+
+  await clickButton(page, 'OK');
+  await captureScreen(page, 'print/too-much-text-range');
 });

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 
 import type { PhotoSlot } from '@/db/schema/enums';
+import { TextTooLongError } from '@/features/print/text-too-long-error';
 
 export interface PrintedPhotoLimits {
   maxEdgePx: number;
@@ -24,7 +25,7 @@ export function allocatePhotoLimits(slots: PhotoSlot[], textLength: number): Pri
   const totalLength = sumBy(limits, ({ maxBase64Length }) => maxBase64Length);
   const lengthFraction = Math.min(1, (MAX_HTML_LENGTH - textLength) / totalLength);
   if (lengthFraction < MIN_LENGTH_FRACTION) {
-    throw new Error(`textLength ${textLength} leaves no space for ${slots.length} photos`);
+    throw new TextTooLongError(textLength, slots.length);
   }
   return limits.map(({ maxEdgePx, maxBase64Length }) => ({
     maxEdgePx,

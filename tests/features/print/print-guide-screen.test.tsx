@@ -77,6 +77,31 @@ it('prints the picked range of steps', async () => {
   ]);
 });
 
+describe('a guide with too much text for one PDF', () => {
+  // Each of these characters takes 8 bytes in the document, so each state takes 8 MB.
+  const state = { parts: Array(100).fill({ note: '螺'.repeat(10_000) }) };
+
+  it('names the cause and asks for fewer steps', async () => {
+    await openPrintScreen([state, state]);
+
+    await sharePdf();
+
+    expect(screen.getByRole('heading', { name: 'Too much text for one PDF' })).toBeOnTheScreen();
+    expect(screen.getByText(/Choose fewer steps/)).toBeOnTheScreen();
+  });
+
+  it('prints a shorter range after the refusal', async () => {
+    const services = await openPrintScreen([state, state]);
+    await sharePdf();
+    await pressButton('OK');
+    typeText('Last step', '1');
+
+    await sharePdf();
+
+    expect(services.printing.documents[0].html.match(/Step \d of 2/g)).toEqual(['Step 1 of 2']);
+  });
+});
+
 it('offers no Cancel while the system shares the PDF', async () => {
   const services = await openPrintScreen();
   jest.spyOn(services.sharing, 'shareFile').mockReturnValueOnce(new Promise(() => {}));

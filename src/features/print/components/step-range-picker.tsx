@@ -31,13 +31,16 @@ export function StepRangePicker({
   onChange
 }: StepRangePickerProps): ReactElement {
   const { firstStep } = range;
+  const explanation =
+    stepCount > MAX_PRINTED_STEP_COUNT
+      ? `One PDF holds up to ${MAX_PRINTED_STEP_COUNT} steps. This guide has ${stepCount}, so choose which ones to print.`
+      : 'This guide has too much text for one PDF, so choose which steps to print.';
 
   return (
     <>
       <SectionHeader title="Steps" />
       <Text variant="small" tone="muted" className="mb-2">
-        One PDF holds up to {MAX_PRINTED_STEP_COUNT} steps. This guide has {stepCount}, so choose
-        which ones to print.
+        {explanation}
       </Text>
       <Card>
         <StepperRow

@@ -37,7 +37,8 @@ function PrintForm({ project, guide }: { project: Project; guide: StepSequence }
     paperName: getDefaultPaperName(new Intl.DateTimeFormat().resolvedOptions().locale),
     ...getLongestRange(1, guide.stepCount)
   }));
-  const pdfExport = usePdfExport(project, settings);
+  const [isTextTooLong, setIsTextTooLong] = useState(false);
+  const pdfExport = usePdfExport(project, settings, () => setIsTextTooLong(true));
   const isLargeText = useIsLargeText();
 
   return (
@@ -46,7 +47,7 @@ function PrintForm({ project, guide }: { project: Project; guide: StepSequence }
         {project.title}
       </Text>
       {!isLargeText && <PagePreviews projectId={project.id} />}
-      {guide.stepCount > MAX_PRINTED_STEP_COUNT && (
+      {(guide.stepCount > MAX_PRINTED_STEP_COUNT || isTextTooLong) && (
         <StepRangePicker
           stepCount={guide.stepCount}
           range={settings}
