@@ -18,6 +18,8 @@ import { rotateVideoSource } from '@/features/video/video-source.repository';
 
 /** Longer than the repeat interval of a held step button, so that stepping decodes no still. */
 const STILL_DELAY_MS = 150;
+// The surface can be 120 px high and cannot scroll.
+const MAX_FONT_SCALE = 1.3;
 
 interface VideoSurfaceProps {
   session: VideoSession;
@@ -67,9 +69,9 @@ export function VideoSurface({ session }: VideoSurfaceProps): ReactElement {
 
   if (isSegmentUnreadable) {
     return (
-      <View className="bg-card flex-1 items-center justify-center gap-2 px-6">
+      <View className="bg-card flex-1 items-center justify-center gap-2 px-16">
         <Icon icon={VideoOff} tone="muted" size={32} />
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" className="text-center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           This part of the video is missing or damaged.
         </Text>
       </View>
