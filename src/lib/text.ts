@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns `text` without surrounding whitespace, or null when nothing remains. */
 export function trimToNull(text: string | null | undefined): string | null {
   return text?.trim() || null;

@@ -2,9 +2,7 @@ import prettyBytes from 'pretty-bytes';
 
 import type { ProjectFileSummary } from '@/features/project-files/export.repository';
 import type { Manifest } from '@/features/project-files/manifest/manifest.schema';
-import { formatCount } from '@/lib/text';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { formatCount, NO_BREAK_SPACE } from '@/lib/text';
 
 /** Returns, for example, "8 steps · 14 photos · 31 MB", which wraps only between facts. */
 export function formatFileSummary({

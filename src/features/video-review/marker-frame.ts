@@ -1,8 +1,7 @@
 import { getFrameDecodeMs } from '@/features/video/frame-times';
 import type { TimelineMarker } from '@/features/video/marker.repository';
 import type { Timeline } from '@/features/video/timeline';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { NO_BREAK_SPACE } from '@/lib/text';
 
 interface MarkerFrame {
   /** Becomes the state's `sourceTimeMs`. */

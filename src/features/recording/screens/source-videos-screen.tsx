@@ -70,14 +70,12 @@ export function SourceVideosScreen({
       <Button
         label="Record session"
         icon={Video}
-
         onPress={() => navigation.navigate('RecordSession', { projectId })}
       />
       <Button
         label="Import video"
         variant="secondary"
         icon={Film}
-
         onPress={videoImport.pickVideo}
       />
     </>
