@@ -84,6 +84,21 @@ test('export of a project without states', async ({ page }) => {
   await captureScreen(page, 'project-files/export-empty');
 });
 
+test('export of a project with an unsaved photo', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, 'Desk lamp');
+  await clickButton(page, 'Photo capture');
+  await getButton(page, 'Shutter').click({ trial: true });
+  await page.evaluate(() => {
+    window.createImageBitmap = () => Promise.reject(new Error('Injected decoding failure'));
+  });
+  await clickButton(page, 'Shutter');
+  await clickButton(page, 'OK');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Export');
+  await captureScreen(page, 'project-files/export-unsaved-photo');
+});
+
 test('export problems', async ({ page }) => {
   await openAppWithSamples(page);
   await openSampleState(page, 1);

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { photos } from '@/db/schema/project-tables';
 import { getStatePhotos } from '@/features/states/state.repository';
 import { resolveDocumentUri } from '@/platform/file-locations';
+import { openCamera } from '@tests/features/capture/open-camera';
 import { createTestAppServices } from '@tests/support/create-test-app-services';
 import { createTestServices } from '@tests/support/create-test-services';
 import { createProject } from '@tests/support/factories';
+import { failCalls } from '@tests/support/fail-calls';
 import { renderApp } from '@tests/support/render-app';
 import { advanceTime, pressButton } from '@tests/support/user-actions';
 
@@ -48,6 +51,33 @@ it('says that the file is not encrypted and has no videos', async () => {
 
   expect(screen.getByText(/This file is not encrypted/)).toBeOnTheScreen();
   expect(screen.getByText(/Videos and unfinished reviews are left out/)).toBeOnTheScreen();
+});
+
+it('says that an unsaved photo is left out', async () => {
+  const { services } = await openCamera();
+  failCalls(services, 'decodeImage');
+  await pressButton('Shutter');
+  await pressButton('OK');
+  await pressButton('Close');
+  await pressButton('Desk radio');
+
+  await pressButton('Export');
+
+  expect(screen.getByText(/1 unsaved photo will be left out/)).toBeOnTheScreen();
+});
+
+describe('at 200% text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('shows the encryption warning before the formats', async () => {
+    await openExportSheet();
+
+    const [firstText] = screen.getAllByText(/not encrypted|^Project file$/);
+
+    expect(firstText).toHaveTextContent(/This file is not encrypted/);
+  });
 });
 
 it('shows when the last file was made after sharing it', async () => {
