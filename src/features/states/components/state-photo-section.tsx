@@ -21,8 +21,12 @@ import { getStatePhotos, type StateWithoutText } from '@/features/states/state.r
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 const TOOL_CLASS_NAME = 'min-h-14 flex-auto gap-0.5 self-stretch rounded-none border-0 px-1.5 py-2';
-const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
+const MAX_PHOTO_HEIGHT_FRACTION = 0.42;
 const GUTTER_WIDTH_PX = 16;
+// Equals --container-content in global.css.
+const MAX_COLUMN_WIDTH_PX = 680;
+// The Markup button overlaps the photo, and a larger label would hide its marks.
+const MAX_MARKUP_BUTTON_FONT_SCALE = 1.4;
 
 interface StatePhotoSectionProps {
   state: StateWithoutText;
@@ -46,9 +50,10 @@ export function StatePhotoSection({
     return null;
   }
 
+  const columnWidth = Math.min(windowSize.width, MAX_COLUMN_WIDTH_PX);
   // The primary photo sets the height, so that the strip stays in place when the slot changes.
   const height = Math.min(
-    getPhotoViewHeight(photos.primary, windowSize.width - 2 * GUTTER_WIDTH_PX),
+    getPhotoViewHeight(photos.primary, columnWidth - 2 * GUTTER_WIDTH_PX),
     windowSize.height * MAX_PHOTO_HEIGHT_FRACTION
   );
   const title = `State ${state.position + 1} · ${SLOT_LABELS[slot]}`;
@@ -72,6 +77,7 @@ export function StatePhotoSection({
               icon={PenLine}
               variant="secondary"
               size="small"
+              maxFontSizeMultiplier={MAX_MARKUP_BUTTON_FONT_SCALE}
               disabled={actions.isWriting}
               className="absolute right-2 bottom-2 px-3"
               onPress={() => navigation.navigate('MarkupEditor', { photoId: photo.id, stateId })}
