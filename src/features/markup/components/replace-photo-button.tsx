@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { useAppServices } from '@/db/app-services';
+import { MAX_PLACEHOLDER_FONT_SCALE } from '@/features/markup/components/unavailable-photo';
 import { findPhotoSlot } from '@/features/markup/markup.repository';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
@@ -23,6 +24,12 @@ export function ReplacePhotoButton({ photoId }: { photoId: string }): ReactEleme
   }
 
   return (
-    <Button label="Replace photo" variant="secondary" size="small" onPress={openStateEditor} />
+    <Button
+      label="Replace photo"
+      variant="secondary"
+      size="small"
+      maxFontSizeMultiplier={MAX_PLACEHOLDER_FONT_SCALE}
+      onPress={openStateEditor}
+    />
   );
 }

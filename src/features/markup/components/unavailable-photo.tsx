@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
-// The photo's box has a fixed height, and the recovery button must stay visible in it.
-const MAX_FONT_SCALE = 1.2;
+/** The photo's box has a fixed height, and the recovery button must stay visible in it. */
+export const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
 /** Replaces a photo whose file cannot be decoded. `children` are recovery buttons. */
 export function UnavailablePhoto({ children }: { children?: ReactNode }): ReactElement {
@@ -19,14 +19,14 @@ export function UnavailablePhoto({ children }: { children?: ReactNode }): ReactE
     >
       <Icon icon={ImageOff} tone="muted" size={32} />
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PLACEHOLDER_FONT_SCALE}
         variant="bodyStrong"
         className="mt-2 text-center"
       >
         This photo cannot be shown
       </Text>
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PLACEHOLDER_FONT_SCALE}
         variant="small"
         tone="muted"
         className="max-w-64 text-center"
