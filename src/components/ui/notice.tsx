@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
+import { useIsLargeText } from '@/theme/font-scale';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -13,9 +14,11 @@ interface NoticeProps {
 
 /** A sentence or two beside an icon: a warning, a hint or a status. */
 export function Notice({ icon, tone = 'muted', children }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="flex-row gap-3">
-      <Icon icon={icon} tone={tone} />
+      {!isLargeText && <Icon icon={icon} tone={tone} />}
       <Text tone={tone} className="flex-1">
         {children}
       </Text>

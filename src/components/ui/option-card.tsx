@@ -18,13 +18,14 @@ interface OptionCardProps extends Omit<TouchableProps, 'children'> {
   layout?: 'row' | 'column';
 }
 
-/** A radio button with an icon and a description. */
+/** A radio button with an icon. `disabled` does not dim `description`, which can give the reason. */
 export function OptionCard({
   icon,
   title,
   description,
   isSelected,
   layout = 'row',
+  disabled,
   className,
   ...props
 }: OptionCardProps): ReactElement {
@@ -38,28 +39,27 @@ export function OptionCard({
       aria-label={title}
       aria-checked={isSelected}
       accessibilityHint={description}
+      disabled={disabled}
       className={mergeClassNames(
         'rounded-lg border p-3',
         isRow ? 'flex-row items-center gap-3' : 'gap-1.5',
         isSelected ? 'border-accent bg-accent-surface' : 'border-border bg-card',
+        disabled && 'opacity-100',
         className
       )}
       {...props}
     >
-      {isRow ? (
-        <View
-          className={mergeClassNames(
-            'h-12 w-12 items-center justify-center rounded-md',
-            isSelected ? 'bg-card' : 'bg-accent-surface'
-          )}
-        >
-          <Icon icon={icon} tone="accent" size={24} />
-        </View>
-      ) : (
-        <Icon icon={icon} tone={tone} size={24} />
-      )}
+      <View
+        className={mergeClassNames(
+          isRow && 'h-12 w-12 items-center justify-center rounded-md',
+          isRow && (isSelected ? 'bg-card' : 'bg-accent-surface'),
+          disabled && 'opacity-40'
+        )}
+      >
+        <Icon icon={icon} tone={isRow ? 'accent' : tone} size={24} />
+      </View>
       <View className={mergeClassNames('gap-0.5', isRow && 'flex-1')}>
-        <Text variant="bodyStrong" tone={tone}>
+        <Text variant="bodyStrong" tone={tone} className={disabled ? 'opacity-40' : undefined}>
           {title}
         </Text>
         <Text variant="small" tone="muted">
