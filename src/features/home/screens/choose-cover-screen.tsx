@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { END_REACHED_THRESHOLD, useRowLimit } from '@/components/hooks/use-row-limit';
 import { useTransaction } from '@/components/hooks/use-transaction';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Screen } from '@/components/ui/screen';
+import { LIST_CONTENT_STYLE, Screen, useInsetListContentStyle } from '@/components/ui/screen';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -19,6 +19,7 @@ import { findProject, setProjectCover } from '@/features/projects/project.reposi
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
+import { useIsLargeText } from '@/theme/font-scale';
 
 interface CoverTileProps {
   choice: CoverChoice;
@@ -27,6 +28,7 @@ interface CoverTileProps {
 }
 
 function CoverTile({ choice, isSelected, onSelect }: CoverTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const stateLabel = `State ${choice.statePosition + 1}`;
   const label =
     choice.slot === 'primary' ? stateLabel : `${stateLabel} · ${SLOT_LABELS[choice.slot]}`;
@@ -50,7 +52,7 @@ function CoverTile({ choice, isSelected, onSelect }: CoverTileProps): ReactEleme
         )}
       </View>
       <Text variant="caption" tone={isSelected ? 'accent' : 'muted'} className="text-center">
-        {label}
+        {isLargeText ? label.replace(' · ', '\n') : label}
       </Text>
     </Touchable>
   );
@@ -63,6 +65,9 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
   const { rowLimit, loadMoreRows } = useRowLimit();
   const choices = useQuery(getCoverChoices, projectId, rowLimit);
   const runTransaction = useTransaction();
+  const insetContentStyle = useInsetListContentStyle();
+  const hasCustomCover = Boolean(project?.coverPhotoId);
+  const contentStyle = hasCustomCover ? LIST_CONTENT_STYLE : insetContentStyle;
   useRemoveScreenWhen(project === undefined);
 
   function saveCover(photoId: string | null): void {
@@ -74,8 +79,9 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
 
   return (
     <Screen
+      scrollsUnderHomeBar={!hasCustomCover}
       footer={
-        project?.coverPhotoId ? (
+        hasCustomCover ? (
           <Button label="Use default cover" variant="secondary" onPress={() => saveCover(null)} />
         ) : null
       }
@@ -93,10 +99,8 @@ export function ChooseCoverScreen({ navigation, route }: ScreenProps<'ChooseCove
         )}
         onEndReached={() => loadMoreRows(choices.length)}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
-        contentContainerStyle={styles.grid}
+        contentContainerStyle={{ ...contentStyle, paddingHorizontal: 12 }}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ grid: { paddingHorizontal: 12, paddingBottom: 16 } });
