@@ -7,12 +7,17 @@ import { Screen, useInsetListContentStyle } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import licenses from '@/features/settings/licenses.json';
+import { useIsLargeText } from '@/theme/font-scale';
+
+// A package name has no spaces, so above this scale it wraps in the middle of a word.
+const MAX_NAME_FONT_SCALE = 1.8;
 
 type LicensedPackage = (typeof licenses.packages)[number];
 
 export function LicensesScreen(): ReactElement {
   const [selectedPackage, setSelectedPackage] = useState<LicensedPackage | null>(null);
   const contentStyle = useInsetListContentStyle();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen scrollsUnderHomeBar>
@@ -30,7 +35,8 @@ export function LicensesScreen(): ReactElement {
             <ListRow
               title={item.name}
               subtitle={[item.version, item.license].filter(Boolean).join(' · ')}
-              hasChevron
+              maxTitleFontScale={MAX_NAME_FONT_SCALE}
+              hasChevron={!isLargeText}
               onPress={() => setSelectedPackage(item)}
             />
           </CardSegment>
