@@ -26,7 +26,9 @@ export function describeExportError(
 ): { title: string; message: string } | null {
   if (error instanceof StorageFullError) {
     const { sizeBytes } = getExportSummary(database, projectId);
-    const fileSize = prettyBytes(Math.min(sizeBytes, MAX_FILE_SIZE_BYTES));
+    const fileSize = prettyBytes(Math.min(sizeBytes, MAX_FILE_SIZE_BYTES), {
+      nonBreakingSpace: true
+    });
     return {
       title: 'Not enough storage',
       message: `The file is made on this phone first, which takes more than ${fileSize} of free space. Your project is unchanged. Free up some space, then export again.`

@@ -53,4 +53,4 @@ export function ImportPreviewCard({
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: '100%', aspectRatio: 3 / 2 } });
+const styles = StyleSheet.create({ cover: { width: '100%', aspectRatio: 2 } });

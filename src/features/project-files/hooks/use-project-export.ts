@@ -7,12 +7,12 @@ import { createExportPlan } from '@/features/project-files/export-plan';
 import { exportProject } from '@/features/project-files/export.service';
 import { PROJECT_FILE_MIME_TYPE } from '@/features/project-files/project-file-format';
 import { yieldToEventLoop, type TaskOptions } from '@/lib/long-task';
+import { NO_BREAK_SPACE } from '@/lib/text';
 
 function confirmSmallerPhotos(): Promise<boolean> {
   return showConfirmDialog({
     title: 'Export with smaller photos?',
-    message:
-      'A project file can hold up to 2 GB, and 16 MB for each photo. This project fits if some photos are made smaller in the file. The photos in your project stay as they are.',
+    message: `A project file can hold up to 2${NO_BREAK_SPACE}GB, and 16${NO_BREAK_SPACE}MB for each photo. This project fits if some photos are made smaller in the file. The photos in your project stay as they are.`,
     confirmLabel: 'Use smaller photos'
   });
 }
