@@ -10,7 +10,8 @@ export function CountdownView({ remainingSeconds }: { remainingSeconds: number }
   useAnnouncement(String(remainingSeconds));
 
   return (
-    <View className="absolute inset-0 items-center justify-center pb-20">
+    // The bottom padding clears the zoom slider on a short screen.
+    <View className="absolute inset-0 items-center justify-center pb-36">
       <View className="bg-overlay h-40 w-40 items-center justify-center rounded-full">
         <Text
           role="timer"

@@ -13,6 +13,7 @@ import { MAX_CONTROLS_FONT_SCALE } from '@/features/capture/controls-font-scale'
 import type { CaptureSession } from '@/features/capture/hooks/use-capture-session';
 import type { Shot } from '@/features/capture/shot.repository';
 import { SLOT_LABELS } from '@/features/states/photo-slots';
+import { NO_BREAK_SPACE } from '@/lib/text';
 
 const OPTION_LABELS: Record<PhotoSlot, string> = {
   ...SLOT_LABELS,
@@ -23,7 +24,7 @@ const OPTION_LABELS: Record<PhotoSlot, string> = {
 function formatSavedMessage({ state, slot }: Shot): string {
   const slotPrefix = slot === 'primary' ? '' : `${OPTION_LABELS[slot].toLowerCase()} of `;
   // A no-break space keeps each number with its noun when large text wraps.
-  return `Saved as ${slotPrefix}state ${state.position + 1}`.replace(/ (?=\d)/g, '\u00a0');
+  return `Saved as ${slotPrefix}state ${state.position + 1}`.replace(/ (?=\d)/g, NO_BREAK_SPACE);
 }
 
 interface SlotPickerProps {
@@ -44,7 +45,7 @@ export function SlotPicker({ session, isSaving }: SlotPickerProps): ReactElement
     <View>
       <View className="flex-row items-center gap-2">
         <Icon icon={CircleCheck} tone="success" size={18} />
-        <Text className="flex-1" maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}>
+        <Text className="flex-1 py-1" maxFontSizeMultiplier={MAX_CONTROLS_FONT_SCALE}>
           {savedMessage}
         </Text>
         <Button

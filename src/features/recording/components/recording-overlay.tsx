@@ -13,6 +13,7 @@ import type { Recorder } from '@/features/recording/recorder';
 import type { RecorderStatus } from '@/features/recording/recorder-state';
 import type { SegmentResult } from '@/features/recording/segment-recording.service';
 import { formatDuration } from '@/features/video/time-format';
+import { useIsLargeText } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 // The viewfinder has a fixed size and cannot scroll.
@@ -61,6 +62,7 @@ function RecordingTimer({ recorder }: { recorder: Recorder }): ReactElement {
 export function RecordingOverlay({ recorder }: { recorder: Recorder }): ReactElement {
   const { status, markerTimesMs, interruption } = useStore(recorder.store);
   const isPaused = status === 'paused';
+  const iconSize = useIsLargeText() ? 32 : 56;
   useAnnouncement(STATUS_LABELS[status]);
 
   return (
@@ -68,7 +70,11 @@ export function RecordingOverlay({ recorder }: { recorder: Recorder }): ReactEle
       {status !== 'recording' && (
         // On a short screen, the zoom slider and the controls cover the bottom.
         <View className="bg-overlay absolute inset-0 items-center justify-center gap-3 px-5 pb-44">
-          {isPaused ? <Icon icon={Pause} tone="warning" size={56} /> : <Spinner size="large" />}
+          {isPaused ? (
+            <Icon icon={Pause} tone="warning" size={iconSize} />
+          ) : (
+            <Spinner size="large" />
+          )}
           <Text
             variant="title"
             tone="white"
