@@ -12,6 +12,7 @@ import { moveUnsavedShotToEnd, useUnsavedShots } from '@/features/capture/unsave
 import { findProject } from '@/features/projects/project.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
+import { useIsLargeText } from '@/theme/font-scale';
 
 interface UnsavedShotCardProps {
   /** Defaults to every project. */
@@ -47,6 +48,7 @@ interface UnsavedShotRowProps {
 function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProps): ReactElement {
   const project = useQuery(findProject, shot.projectId);
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const dateText = `Taken ${formatRelativeDay(shot.takenAt)}`;
 
   function closeSheet(): void {
@@ -63,9 +65,11 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
         numberOfLines={2}
         className="py-0.5"
         leading={
-          <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
-            <Icon icon={ImageIcon} tone="warning" />
-          </View>
+          !isLargeText && (
+            <View className="bg-muted h-12 w-12 items-center justify-center rounded-sm">
+              <Icon icon={ImageIcon} tone="warning" />
+            </View>
+          )
         }
         hasChevron
         onPress={() => setIsOpen(true)}

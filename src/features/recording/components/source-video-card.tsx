@@ -34,7 +34,8 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
   const navigation = useAppNavigation();
   const runTransaction = useTransaction();
   const deletion = useVideoDeletion();
-  const buttonClassName = useIsLargeText() ? 'w-full' : 'flex-1';
+  const isLargeText = useIsLargeText();
+  const buttonClassName = isLargeText ? 'w-full' : 'flex-1';
   const title = formatVideoTitle(video);
 
   function createDraft(): string | undefined {
@@ -56,7 +57,7 @@ export function SourceVideoCard({ video }: { video: VideoListItem }): ReactEleme
         title={title}
         subtitle={formatDetails(video)}
         className="pt-1 pr-1"
-        leading={<VideoPoster video={video} className="h-12 w-12" />}
+        leading={!isLargeText && <VideoPoster video={video} className="h-12 w-12" />}
         actions={
           <IconButton
             icon={Trash2}

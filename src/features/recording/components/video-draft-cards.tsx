@@ -40,7 +40,7 @@ function DraftCard({ video, draftId }: { video: VideoListItem; draftId: string }
         subtitle={details.join(' · ')}
         aria-label={`Resume unfinished video review, ${details.join(', ')}`}
         className="py-0.5"
-        leading={<VideoPoster video={video} className="h-12 w-12" />}
+        leading={!isLargeText && <VideoPoster video={video} className="h-12 w-12" />}
         trailing={
           !isLargeText && (
             <Text variant="bodyStrong" tone="accent">

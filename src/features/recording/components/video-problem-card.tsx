@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import prettyBytes from 'pretty-bytes';
@@ -27,13 +28,16 @@ export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElem
 
   const { title, message } = PROBLEM_MESSAGES[video.problem];
   const hasFile = video.problemSizeBytes > 0;
-  const sizeSuffix = hasFile ? ` · ${prettyBytes(video.problemSizeBytes)}` : '';
+  const details = compact([
+    formatVideoTitle(video),
+    hasFile && prettyBytes(video.problemSizeBytes)
+  ]);
 
   return (
     <Card>
       <ListRow
         title={title}
-        subtitle={formatVideoTitle(video) + sizeSuffix}
+        subtitle={details.join(isLargeText ? '\n' : ' · ')}
         className="pt-1 pr-1"
         leading={
           !isLargeText && (

@@ -17,18 +17,21 @@ import type { MarkerEditing } from '@/features/video-review/hooks/use-marker-edi
 import type { Suggestions } from '@/features/video-review/hooks/use-suggestions';
 import type { ReviewItem } from '@/features/video-review/review-items';
 import type { VideoSession } from '@/features/video/hooks/use-video-session';
+import { useIsLargeText } from '@/theme/font-scale';
 import { useReduceMotion } from '@/theme/use-reduce-motion';
 
 // The last row can scroll clear of the Undo snackbar.
 const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingBottom: 64 };
 
 function EmptyList(): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card>
       <ListRow
         title="No markers yet"
         subtitle="Drag along the timeline to a state and tap Add marker, or tap Suggest to find the states for you."
-        leading={<Icon icon={BookmarkPlus} tone="accent" size={24} />}
+        leading={!isLargeText && <Icon icon={BookmarkPlus} tone="accent" size={24} />}
       />
     </Card>
   );
