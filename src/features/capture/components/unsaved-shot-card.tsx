@@ -50,6 +50,7 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
   const [isOpen, setIsOpen] = useState(false);
   const isLargeText = useIsLargeText();
   const dateText = `Taken ${formatRelativeDay(shot.takenAt)}`;
+  const details = hasProjectTitle && project ? [dateText, project.title] : [dateText];
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -61,7 +62,7 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
     <>
       <ListRow
         title={formatCount(shotCount, 'unsaved photo')}
-        subtitle={hasProjectTitle && project ? `${dateText} · ${project.title}` : dateText}
+        subtitle={details.join(isLargeText ? '\n' : ' · ')}
         numberOfLines={2}
         className="py-0.5"
         leading={
