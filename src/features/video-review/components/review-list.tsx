@@ -64,6 +64,9 @@ export function ReviewList({
   // A deletion moves the next row under the finger, and Undo restores only the latest deletion.
   const isDeletionLocked = useDoubleTapGuard(String(markerCount));
 
+  // The selected row can grow by a line when its score arrives.
+  const isSelectionScored =
+    selectedItem?.kind === 'marker' && selectedItem.marker.sharpestDeltaMs !== null;
   const scrollToSelection = useEffectEvent(() => {
     if (selectedItem) {
       const index = items.indexOf(selectedItem);
@@ -74,7 +77,7 @@ export function ReviewList({
     // A list that has just mounted has no row layouts until the next frame.
     const frameId = requestAnimationFrame(() => scrollToSelection());
     return () => cancelAnimationFrame(frameId);
-  }, [selectedItem?.timeMs]);
+  }, [selectedItem?.timeMs, isSelectionScored]);
 
   useEffect(() => {
     if (isScanning) {
