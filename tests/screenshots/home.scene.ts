@@ -96,6 +96,10 @@ test('project', async ({ page }) => {
   await clickMenuItem(page, 'Choose cover');
   await captureScreen(page, 'home/choose-cover');
   await page.getByRole('radio', { name: 'State 2', exact: true }).click();
+  await clickButton(page, 'Project options');
+  await clickMenuItem(page, 'Choose cover');
+  await captureScreen(page, 'home/choose-cover-custom');
+  await clickButton(page, 'Use default cover');
 
   await clickButton(page, 'Options for state 1');
   await clickMenuItem(page, 'Move to position');

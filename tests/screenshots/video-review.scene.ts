@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '@tests/e2e/support/fixtures';
-import { openApp, updatePreviewSettings } from '@tests/e2e/support/preview-actions';
+import { openApp, reloadApp, updatePreviewSettings } from '@tests/e2e/support/preview-actions';
 import {
   clickHeaderBack,
   clickMenuItem,
@@ -100,6 +100,10 @@ test('extracted video', async ({ browser, page }) => {
   await captureScreen(page, 'video/missing');
   await getButton(page, 'Delete video').click();
   await captureScreen(page, 'video/delete-dialog');
+
+  await reloadApp(page);
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings/settings-with-video');
 });
 
 test('hand-held portrait video', async ({ browser, page }) => {
