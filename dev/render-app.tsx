@@ -11,7 +11,7 @@ import { usePreviewSettings } from './preview-settings';
 import { loadSampleProjects } from './samples/load-sample-projects';
 import { simulateAppSwitch } from './services/app-switch';
 import { createPreviewServices } from './services/create-preview-services';
-import { clearStorage } from './services/origin-storage';
+import { requestDataReset } from './services/data-reset';
 import { pressVolumeKey } from './services/volume';
 
 export async function renderApp(): Promise<void> {
@@ -26,7 +26,7 @@ export async function renderApp(): Promise<void> {
     simulateAppSwitch,
     updateSettings: settings => usePreviewSettings.setState(settings),
     loadSampleProjects: () => loadSampleProjects(services),
-    resetData: clearStorage
+    resetData: requestDataReset
   };
   window.parent.dispatchEvent(new Event(APP_START_EVENT));
 }

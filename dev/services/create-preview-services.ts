@@ -2,6 +2,7 @@ import type { PlatformServices } from '@/platform/platform-services';
 
 import { CAMERA_DIRECTORY_URI } from '../camera/camera-session';
 import { CameraView } from '../camera/camera-view';
+import { applyRequestedDataReset } from './data-reset';
 import { createDatabaseService } from './database';
 import { filePicker, incomingFiles } from './file-picker';
 import { files } from './files';
@@ -20,6 +21,7 @@ async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
 
 export async function createPreviewServices(): Promise<PlatformServices> {
   await startStorageWorker();
+  await applyRequestedDataReset();
 
   return {
     camera: { CameraView, recordingDirectoryUri: CAMERA_DIRECTORY_URI },

@@ -10,7 +10,7 @@ const DATABASE_FILE_NAME = 'putback.db';
 const PAGE_SIZE_BYTES = 4096;
 
 /** Reads through the storage worker, which first completes the previous page's writes. */
-async function readSavedDatabase(): Promise<Uint8Array> {
+export async function readSavedDatabase(): Promise<Uint8Array> {
   // An empty file is a valid database, and avoids a 404 on the first launch.
   const rootDirectory = await navigator.storage.getDirectory();
   await rootDirectory.getFileHandle(DATABASE_FILE_NAME, { create: true });

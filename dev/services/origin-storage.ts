@@ -51,11 +51,3 @@ export async function getFileHandle(
 export async function getFile(uri: string): Promise<File> {
   return (await getFileHandle(uri)).getFile();
 }
-
-export async function clearStorage(): Promise<void> {
-  localStorage.clear();
-  const rootDirectory = await navigator.storage.getDirectory();
-  for (const name of await Array.fromAsync(rootDirectory.keys())) {
-    await rootDirectory.removeEntry(name, { recursive: true });
-  }
-}

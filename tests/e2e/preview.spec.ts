@@ -46,6 +46,19 @@ test('Reset data restores a fresh install', async ({ page }) => {
   await expect(app.getByText('No projects yet')).toBeVisible();
 });
 
+test('Reset data succeeds while a file is open for writing', async ({ page }) => {
+  const app = await openShell(page);
+  await page.evaluateHandle(async () => {
+    const rootDirectory = await navigator.storage.getDirectory();
+    return (await rootDirectory.getFileHandle('open.bin', { create: true })).createWritable();
+  });
+  page.once('dialog', dialog => dialog.accept());
+
+  await clickButton(page, 'Reset data');
+
+  await expect(app.getByRole('button', { name: 'I understand' })).toBeVisible({ timeout: 60_000 });
+});
+
 test.describe('Large text', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page);
