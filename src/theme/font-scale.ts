@@ -9,3 +9,8 @@ const LARGE_TEXT_THRESHOLD = 1.4;
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_TEXT_THRESHOLD;
 }
+
+/** Returns the text between the details of one line. Large text puts each on its own line. */
+export function useDetailSeparator(): string {
+  return useIsLargeText() ? '\n' : ' · ';
+}

@@ -12,7 +12,7 @@ import { moveUnsavedShotToEnd, useUnsavedShots } from '@/features/capture/unsave
 import { findProject } from '@/features/projects/project.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator, useIsLargeText } from '@/theme/font-scale';
 
 interface UnsavedShotCardProps {
   /** Defaults to every project. */
@@ -49,6 +49,7 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
   const project = useQuery(findProject, shot.projectId);
   const [isOpen, setIsOpen] = useState(false);
   const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
   const dateText = `Taken ${formatRelativeDay(shot.takenAt)}`;
   const details = hasProjectTitle && project ? [dateText, project.title] : [dateText];
 
@@ -62,7 +63,7 @@ function UnsavedShotRow({ shot, shotCount, hasProjectTitle }: UnsavedShotRowProp
     <>
       <ListRow
         title={formatCount(shotCount, 'unsaved photo')}
-        subtitle={details.join(isLargeText ? '\n' : ' · ')}
+        subtitle={details.join(separator)}
         numberOfLines={2}
         className="py-0.5"
         leading={

@@ -15,7 +15,7 @@ import { ReplacePhotoButton } from '@/features/markup/components/replace-photo-b
 import { fitInside } from '@/lib/image-size';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator } from '@/theme/font-scale';
 
 const GUTTER_WIDTH_PX = 16;
 const MAX_PHOTO_WIDTH_PX = 560;
@@ -38,7 +38,7 @@ interface RunSummaryProps {
 /** The last photo and the outcome of a finished run. */
 export function RunSummary({ progress, maxPhotoHeightFraction }: RunSummaryProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
   const photo = useStepPhoto(progress, progress.stepCount - 1);
   const maxPhotoSize = {
     width: Math.min(width - 2 * GUTTER_WIDTH_PX, MAX_PHOTO_WIDTH_PX),
@@ -67,7 +67,7 @@ export function RunSummary({ progress, maxPhotoHeightFraction }: RunSummaryProps
         {finishedHeading}
       </Text>
       <Text tone="muted" className="text-center">
-        {formatRunDetails(progress, isLargeText ? '\n' : ' · ')}
+        {formatRunDetails(progress, separator)}
       </Text>
     </View>
   );

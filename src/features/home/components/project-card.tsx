@@ -20,7 +20,7 @@ import { calculateProgressPercent } from '@/lib/progress-percent';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator, useIsLargeText } from '@/theme/font-scale';
 import { mergeClassNames } from '@/theme/merge-class-names';
 
 interface ProjectCardProps {
@@ -104,6 +104,7 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
   const navigation = useAppNavigation();
   const { store } = useAppServices();
   const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
   const percent = calculateProgressPercent(project.completedCount, project.stepCount);
 
   function openProject(): void {
@@ -140,7 +141,7 @@ export function InProgressCard({ project, onRename }: ProjectCardProps): ReactEl
             {project.title}
           </Text>
           <Text variant="small" tone="muted">
-            {formatDetails(project, isLargeText ? '\n' : ' · ')}
+            {formatDetails(project, separator)}
           </Text>
         </Touchable>
         <ProjectMenu project={project} onRename={onRename} />

@@ -10,7 +10,7 @@ import { DIRECTION_LABELS } from '@/features/projects/direction-labels';
 import { getStorageUsage } from '@/features/settings/storage-usage.repository';
 import { formatRelativeDay } from '@/lib/relative-day';
 import { formatCount } from '@/lib/text';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator } from '@/theme/font-scale';
 
 /** The share sheet does not confirm that a file was saved, so the text says only that it was made. */
 function formatExportStatus({ lastExportedAt }: Project): string {
@@ -26,7 +26,7 @@ interface ProjectOverviewProps {
 
 export function ProjectOverview({ project, stateCount }: ProjectOverviewProps): ReactElement {
   const { totalBytes } = useQuery(getStorageUsage, project.id);
-  const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
   const details = [
     `${DIRECTION_LABELS[project.direction]} · ${formatCount(stateCount, 'state')}`,
     `${prettyBytes(totalBytes)} used`
@@ -39,7 +39,7 @@ export function ProjectOverview({ project, stateCount }: ProjectOverviewProps): 
       </Text>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="small" tone="muted">
-          {details.join(isLargeText ? '\n' : ' · ')}
+          {details.join(separator)}
         </Text>
         {stateCount > 0 && (
           <Text variant="small" tone="muted">

@@ -19,7 +19,7 @@ import { findProject, setProjectCover } from '@/features/projects/project.reposi
 import { SLOT_LABELS } from '@/features/states/photo-slots';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useRemoveScreenWhen } from '@/navigation/use-remove-screen-when';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator } from '@/theme/font-scale';
 
 interface CoverTileProps {
   choice: CoverChoice;
@@ -28,7 +28,7 @@ interface CoverTileProps {
 }
 
 function CoverTile({ choice, isSelected, onSelect }: CoverTileProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
   const stateLabel = `State ${choice.statePosition + 1}`;
   const label =
     choice.slot === 'primary' ? stateLabel : `${stateLabel} · ${SLOT_LABELS[choice.slot]}`;
@@ -52,7 +52,7 @@ function CoverTile({ choice, isSelected, onSelect }: CoverTileProps): ReactEleme
         )}
       </View>
       <Text variant="caption" tone={isSelected ? 'accent' : 'muted'} className="text-center">
-        {isLargeText ? label.replace(' · ', '\n') : label}
+        {label.replace(' · ', separator)}
       </Text>
     </Touchable>
   );

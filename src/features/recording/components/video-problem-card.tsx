@@ -15,12 +15,13 @@ import { useProblemActions } from '@/features/recording/hooks/use-problem-action
 import { PROBLEM_MESSAGES } from '@/features/recording/problem-messages';
 import type { VideoListItem } from '@/features/recording/video-list.repository';
 import { formatVideoTitle } from '@/features/recording/video-title';
-import { useIsLargeText } from '@/theme/font-scale';
+import { useDetailSeparator, useIsLargeText } from '@/theme/font-scale';
 
 /** Renders nothing for a video without a problem. */
 export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElement | null {
   const { retry, deleteRecording } = useProblemActions(video);
   const isLargeText = useIsLargeText();
+  const separator = useDetailSeparator();
 
   if (video.problem === null) {
     return null;
@@ -37,7 +38,7 @@ export function VideoProblemCard({ video }: { video: VideoListItem }): ReactElem
     <Card>
       <ListRow
         title={title}
-        subtitle={details.join(isLargeText ? '\n' : ' · ')}
+        subtitle={details.join(separator)}
         className="pt-1 pr-1"
         leading={
           !isLargeText && (
