@@ -2,16 +2,12 @@ import { expect } from '@playwright/test';
 
 import { test } from '@tests/e2e/support/fixtures';
 import { openAppWithSamples, pickFiles, reloadApp } from '@tests/e2e/support/preview-actions';
-import { clickButton, getButton } from '@tests/e2e/support/user-actions';
+import { clickButton, exportProjectFile, getButton } from '@tests/e2e/support/user-actions';
 
 test('an exported project imports as a copy that survives a reload', async ({ page }) => {
   await openAppWithSamples(page);
   await clickButton(page, 'Portable radio');
-  await clickButton(page, 'Export');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, 'Share file')
-  ]);
+  const download = await exportProjectFile(page);
   const filePath = await download.path();
   expect(download.suggestedFilename()).toBe('Portable radio.putback');
 

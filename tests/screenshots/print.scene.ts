@@ -10,7 +10,12 @@ import {
   pickFiles,
   reloadApp
 } from '@tests/e2e/support/preview-actions';
-import { clickButton, getButton, getVisibleText } from '@tests/e2e/support/user-actions';
+import {
+  clickButton,
+  exportProjectFile,
+  getButton,
+  getVisibleText
+} from '@tests/e2e/support/user-actions';
 import { captureScreen } from '@tests/screenshots/support/capture-screen';
 import { suspendTask } from '@tests/screenshots/support/suspend-task';
 
@@ -83,11 +88,7 @@ test('printable guide', async ({ page }) => {
 test('printable guide of more steps than one PDF holds', async ({ page }) => {
   await openAppWithSamples(page);
   await clickButton(page, 'Portable radio');
-  await clickButton(page, 'Export');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, 'Share file')
-  ]);
+  const download = await exportProjectFile(page);
   const title = 'Grandfather’s 1967 radio: cabinet, tuner, amplifier and speaker';
   const file = extendProjectFile(await download.path(), title, 201);
 

@@ -35,3 +35,13 @@ export async function createProject(page: Page, title: string) {
   await fillField(page, 'Title', title);
   await clickButton(page, 'Save');
 }
+
+/** Exports the open project and returns the download of its file. */
+export async function exportProjectFile(page: Page) {
+  await clickButton(page, 'Export');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Share file')
+  ]);
+  return download;
+}
